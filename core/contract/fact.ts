@@ -1,0 +1,68 @@
+import { z } from "zod";
+import { hanziSchema } from "./character";
+import { answerSchema } from "./game";
+import { preferencesSchema } from "./user";
+
+export const ratingSchema = z.enum(["again", "hard", "good", "easy"]);
+export type Rating = z.infer<typeof ratingSchema>;
+
+const factFields = {
+  id: z.uuid(),
+  at: z.iso.datetime({ offset: true }),
+  timeZone: z.string().max(64),
+};
+
+const runFields = { runId: z.uuid(), lessonId: z.uuid(), lessonVersion: z.int32().positive() };
+
+/** One entry per model stroke: true when it passed at the first try. */
+const strokeResultsSchema = z.array(z.boolean()).min(1).max(64);
+
+/** All that a lesson's score is worked out from, so that it needs no other fact to have arrived. */
+export const runResultsSchema = z.object({
+  /** By item id. */
+  firstAnswers: z.record(z.uuid(), answerSchema),
+  /** By step id. */
+  strokeResults: z.record(z.uuid(), strokeResultsSchema),
+  /** The best attempt by step id. The server reads `overall` from its own copy of the attempt. */
+  speechResults: z.record(
+    z.uuid(),
+    z.object({ attemptId: z.uuid(), overall: z.int().min(0).max(100) }),
+  ),
+});
+export type RunResults = z.infer<typeof runResultsSchema>;
+
+export const factSchema = z.discriminatedUnion("type", [
+  z.object({
+    ...factFields,
+    ...runFields,
+    type: z.literal("gameAnswered"),
+    itemId: z.uuid(),
+    answer: answerSchema,
+  }),
+  z.object({
+    ...factFields,
+    ...runFields,
+    type: z.literal("lessonFinished"),
+    results: runResultsSchema,
+  }),
+  z.object({
+    ...factFields,
+    type: z.literal("handwritingAttempted"),
+    hanzi: hanziSchema,
+    strokeResults: strokeResultsSchema,
+  }),
+  z.object({ ...factFields, type: z.literal("cardRated"), wordId: z.uuid(), rating: ratingSchema }),
+  z.object({
+    ...factFields,
+    type: z.literal("ratingUndone"),
+    wordId: z.uuid(),
+    ratingId: z.uuid(),
+  }),
+  z.object({ ...factFields, type: z.literal("wordAdded"), wordId: z.uuid() }),
+  z.object({
+    ...factFields,
+    type: z.literal("preferenceSet"),
+    preferences: preferencesSchema.partial(),
+  }),
+]);
+export type Fact = z.infer<typeof factSchema>;

@@ -1,0 +1,10 @@
+/** A refusal that reaches the client as `{code, message}`. `message` is Spanish, for the user. */
+export class ApiError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
