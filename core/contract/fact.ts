@@ -1,6 +1,8 @@
 import { z } from "zod";
+import { resolveTimeZone } from "../rules/calendar";
 import { hanziSchema } from "./character";
 import { answerSchema } from "./game";
+import { rewardSchema } from "./reward";
 import { preferencesSchema } from "./user";
 
 export const ratingSchema = z.enum(["again", "hard", "good", "easy"]);
@@ -9,7 +11,11 @@ export type Rating = z.infer<typeof ratingSchema>;
 const factFields = {
   id: z.uuid(),
   at: z.iso.datetime({ offset: true }),
-  timeZone: z.string().max(64),
+  timeZone: z
+    .string()
+    .max(64)
+    .transform(resolveTimeZone)
+    .pipe(z.string("La zona horaria no existe.")),
 };
 
 const runFields = { runId: z.uuid(), lessonId: z.uuid(), lessonVersion: z.int32().positive() };
@@ -64,5 +70,17 @@ export const factSchema = z.discriminatedUnion("type", [
     type: z.literal("preferenceSet"),
     preferences: preferencesSchema.partial(),
   }),
+  z.object({
+    ...factFields,
+    type: z.literal("rewardsCelebrated"),
+    rewards: z.array(rewardSchema).min(1).max(100),
+  }),
 ]);
 export type Fact = z.infer<typeof factSchema>;
+export type FactType = Fact["type"];
+export type FactOfType<Type extends FactType> = Extract<Fact, { type: Type }>;
+
+/** A fact as a screen reports it, before it is given its id, time and time zone. */
+export type FactDraft = {
+  [Type in FactType]: Omit<FactOfType<Type>, keyof typeof factFields>;
+}[FactType];

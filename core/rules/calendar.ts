@@ -1,0 +1,44 @@
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+
+// A date is an ISO string (`2027-01-08`) here, so dates sort and compare as strings.
+
+/** The canonical IANA name of `timeZone`, or null when there is no such zone. */
+export function resolveTimeZone(timeZone: string): string | null {
+  try {
+    return new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
+export function getLocalDate(instant: Date | string, timeZone: string): string {
+  return formatInTimeZone(instant, timeZone, "yyyy-MM-dd");
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+export function getStartOfLocalDate(date: string, timeZone: string): Date {
+  const midnight = fromZonedTime(`${date}T00:00:00`, timeZone);
+  // Chile and Cuba skip 00:00 when daylight saving starts, so that date begins at 01:00.
+  const isSkipped = getLocalDate(midnight, timeZone) < date;
+  return isSkipped ? new Date(midnight.getTime() + millisecondsInHour) : midnight;
+}
+
+/** The date of the Monday that starts the UTC week of `instant`. */
+export function getWeekStartDate(instant: Date): string {
+  const daysSinceMonday = (instant.getUTCDay() + 6) % 7;
+  return addDaysToDate(instant.toISOString().slice(0, 10), -daysSinceMonday);
+}
+
+export function getWeekEnd(weekStartDate: string): Date {
+  return new Date(addDaysToDate(weekStartDate, 7));
+}
+
+/** A week's leaderboard takes late facts until one day after the week ends. */
+export function isWeekFinal(weekStartDate: string, now: Date): boolean {
+  return now.getTime() >= getWeekEnd(weekStartDate).getTime() + millisecondsInDay;
+}
