@@ -25,7 +25,7 @@ export interface CompiledWord extends Required<Omit<Word, "videoId" | "audioUrl"
 }
 
 export interface CompiledLesson extends Omit<LessonSummary, "published" | "version"> {
-  /** The id in the course file: `1-001-a`. */
+  /** The skill and the id in the course file: `vocabulario 1-001-a`. */
   key: string;
   /** A sentence's id comes from its text and translation, so several lessons may share it. */
   content: LessonContent;

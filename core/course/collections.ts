@@ -1,0 +1,30 @@
+export function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Keeps the first item of each key. */
+export function uniqueBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  return [...groupBy(items, getKey).values()].flatMap((group) => group.slice(0, 1));
+}
+
+/** A stable ascending sort that computes each rank once. */
+export function sortBy<Item>(items: readonly Item[], getRank: (item: Item) => number): Item[] {
+  return items
+    .map((item) => ({ item, rank: getRank(item) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ item }) => item);
+}
+
+export function listIndexes(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}
