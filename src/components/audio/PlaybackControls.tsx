@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/src/components/kit/AppText";
+import { Button } from "@/src/components/kit/Button";
+import { Column, Row } from "@/src/components/kit/Layout";
+import { SLOW_PLAYBACK_RATE, type Playback } from "@/src/media/usePlayback";
+
+/** Replay and 0.75×, with a note when what plays is not a whole native word. */
+export function PlaybackControls({ playback }: { playback: Playback }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="small">
+      <Row>
+        <Button
+          variant="secondary"
+          icon={playback.isPlaying ? "volume-high" : "volume-high-outline"}
+          label={t("audio.play")}
+          onPress={playback.play}
+          grows
+        />
+        <Button
+          variant="secondary"
+          icon="hourglass-outline"
+          label={t("audio.slowRate")}
+          accessibilityLabel={t("audio.playSlowly")}
+          onPress={() => playback.play(SLOW_PLAYBACK_RATE)}
+          grows
+        />
+      </Row>
+      {playback.plan?.isSyllableBySyllable && (
+        <AppText variant="caption" isCentered>
+          {t("audio.syllableBySyllable")}
+        </AppText>
+      )}
+      {playback.plan?.omitsErhua && (
+        <AppText variant="small" isCentered>
+          {t("audio.erhuaNote")}
+        </AppText>
+      )}
+    </Column>
+  );
+}

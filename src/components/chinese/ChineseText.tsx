@@ -1,0 +1,120 @@
+import type { Token } from "@tonada/core/contract/text";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { createThemedStyles } from "@/src/theme/useTheme";
+import { groupTokens, type PositionedToken } from "./groupTokens";
+import { HanziRun } from "./HanziRun";
+import { ReadingRun } from "./ReadingRun";
+
+const FONT_SIZES = {
+  small: { hanzi: 19, reading: 12, loneReading: 15 },
+  medium: { hanzi: 26, reading: 14, loneReading: 20 },
+  large: { hanzi: 36, reading: 18, loneReading: 28 },
+  huge: { hanzi: 54, reading: 24, loneReading: 40 },
+};
+const LINE_HEIGHT_RATIO = 1.35;
+
+export type ChineseTextSize = keyof typeof FONT_SIZES;
+
+export interface ChineseTextProps {
+  tokens: readonly Token[];
+  size?: ChineseTextSize;
+  display?: "both" | "hanzi" | "reading";
+  /** False in an open question, where a look-up would give the answer, and inside a button. */
+  canLookUp?: boolean;
+  /** Shows the reading with no tone marks or tone colours. */
+  hidesTones?: boolean;
+  /** The token to draw as a gap. */
+  blankIndex?: number;
+  /** The syllable to light up, counted over all tokens. */
+  activeSyllableIndex?: number | null;
+  isCentered?: boolean;
+}
+
+/** Chinese text word by word, each under its reading. It follows both header switches. */
+export function ChineseText({
+  tokens,
+  size = "medium",
+  display = "both",
+  canLookUp = true,
+  hidesTones,
+  blankIndex,
+  activeSyllableIndex,
+  isCentered,
+}: ChineseTextProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sizes = FONT_SIZES[size];
+  const hanziLineHeight = sizes.hanzi * LINE_HEIGHT_RATIO;
+
+  const renderToken = ({ token, tokenIndex, firstSyllableIndex }: PositionedToken): ReactNode => {
+    if (tokenIndex === blankIndex) {
+      const blankSize = { width: sizes.hanzi * 2, height: hanziLineHeight };
+      return (
+        <View
+          key={tokenIndex}
+          accessible
+          role="img"
+          aria-label={t("common.blank")}
+          style={[styles.blank, blankSize]}
+        />
+      );
+    }
+    const hasReading = token.pinyinNumbered !== "";
+    const showsHanzi = token.simplified !== "" && (display !== "reading" || !hasReading);
+    const showsReading = hasReading && (display !== "hanzi" || !showsHanzi);
+    const readingSize = showsHanzi ? sizes.reading : sizes.loneReading;
+    return (
+      <View key={tokenIndex} style={styles.word}>
+        {showsReading && (
+          <ReadingRun
+            token={token}
+            canLookUp={canLookUp}
+            hidesTones={hidesTones}
+            activeSyllableIndex={(activeSyllableIndex ?? -1) - firstSyllableIndex}
+            style={{ fontSize: readingSize, lineHeight: readingSize * LINE_HEIGHT_RATIO }}
+          />
+        )}
+        {showsHanzi && (
+          <HanziRun
+            token={token}
+            canLookUp={canLookUp}
+            style={{ fontSize: sizes.hanzi, lineHeight: hanziLineHeight }}
+          />
+        )}
+      </View>
+    );
+  };
+
+  const isHanziOnly = display === "hanzi" && tokens.every((token) => token.simplified !== "");
+  return (
+    <View
+      style={[
+        styles.text,
+        { columnGap: isHanziOnly ? 0 : sizes.reading / 2 },
+        isCentered && styles.centered,
+      ]}
+    >
+      {groupTokens(tokens).map((group, groupIndex) => (
+        <View key={groupIndex} style={styles.group}>
+          {group.map(renderToken)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  text: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    alignItems: "flex-end",
+    rowGap: 4,
+  },
+  centered: { justifyContent: "center" },
+  group: { flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
+  word: { alignItems: "center", flexShrink: 1 },
+  blank: { borderBottomWidth: 2, borderBottomColor: colors.heading },
+}));

@@ -1,0 +1,43 @@
+import { isPunctuation } from "@tonada/core/chinese/tokens";
+import type { Token } from "@tonada/core/contract/text";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Text, type TextStyle } from "react-native";
+import { HANZI_FONT_FAMILIES } from "@/constants/typography";
+import { usePreferences } from "@/src/settings/preferences";
+import { useColors } from "@/src/theme/useTheme";
+
+interface HanziRunProps {
+  token: Token;
+  canLookUp: boolean;
+  style?: TextStyle;
+}
+
+/** One word's characters in the current script. Each opens the word's dictionary card. */
+export function HanziRun({ token, canLookUp, style }: HanziRunProps): ReactNode {
+  const colors = useColors();
+  const script = usePreferences((preferences) => preferences.script);
+  const textStyle: TextStyle = {
+    fontFamily: HANZI_FONT_FAMILIES[script],
+    fontWeight: "normal",
+    color: colors.heading,
+  };
+
+  const openDictionary = (characterIndex: number): void =>
+    router.push({
+      pathname: "/dictionary",
+      params: { ...token, wordId: token.wordId ?? "", characterIndex },
+    });
+
+  return (
+    <Text accessibilityLanguage="zh" style={[textStyle, style]}>
+      {canLookUp && !isPunctuation(token)
+        ? [...token[script]].map((character, characterIndex) => (
+            <Text key={characterIndex} role="link" onPress={() => openDictionary(characterIndex)}>
+              {character}
+            </Text>
+          ))
+        : token[script]}
+    </Text>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatPinyinSyllable, getPinyinSeparator } from "@tonada/core/chinese/pinyin";
+import { NEUTRAL_TONE, parseSyllables, type Syllable } from "@tonada/core/chinese/syllable";
+import { formatZhuyinSyllable } from "@tonada/core/chinese/zhuyin";
+import type { Token } from "@tonada/core/contract/text";
+import { Fragment, type ReactNode } from "react";
+import { StyleSheet, Text, type TextStyle } from "react-native";
+import { FONT_FACES } from "@/constants/latinFonts";
+import { HANZI_FONT_FAMILIES } from "@/constants/typography";
+import { usePreferences } from "@/src/settings/preferences";
+import { useColors } from "@/src/theme/useTheme";
+
+interface ReadingRunProps {
+  token: Token;
+  canLookUp: boolean;
+  hidesTones?: boolean;
+  /** Counted from the token's first syllable. */
+  activeSyllableIndex?: number;
+  style?: TextStyle;
+}
+
+/** One word's pinyin or zhuyin, coloured by tone. */
+export function ReadingRun({
+  token,
+  hidesTones,
+  activeSyllableIndex,
+  style,
+}: ReadingRunProps): ReactNode {
+  const colors = useColors();
+  const phonetic = usePreferences((preferences) => preferences.phonetic);
+
+  // The unmarked tone is the neutral one in pinyin and the first one in zhuyin.
+  const formatSyllable = (syllable: Syllable): string =>
+    phonetic === "pinyin"
+      ? formatPinyinSyllable(hidesTones ? { ...syllable, tone: NEUTRAL_TONE } : syllable)
+      : formatZhuyinSyllable(hidesTones ? { ...syllable, tone: 1 } : syllable);
+
+  return (
+    <Text style={[styles[phonetic], { color: colors.label }, style]}>
+      {parseSyllables(token.pinyinNumbered).map((syllable, index) => {
+        const color = hidesTones ? colors.heading : colors[`tone${syllable.tone}`];
+        const isActive = index === activeSyllableIndex;
+        return (
+          <Fragment key={index}>
+            {phonetic === "pinyin"
+              ? getPinyinSeparator(syllable, index, token.simplified)
+              : index > 0 && " "}
+            <Text
+              testID={isActive ? "active-syllable" : undefined}
+              style={isActive ? { color: colors.card, backgroundColor: color } : { color }}
+            >
+              {formatSyllable(syllable)}
+            </Text>
+          </Fragment>
+        );
+      })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinyin: FONT_FACES.bold,
+  zhuyin: { fontFamily: HANZI_FONT_FAMILIES.traditional, fontWeight: "normal" },
+});

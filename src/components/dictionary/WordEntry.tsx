@@ -1,0 +1,36 @@
+import type { DictionaryEntry } from "@tonada/core/contract/word";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { WordPlayer } from "@/src/components/audio/WordPlayer";
+import { SentencePanel } from "@/src/components/chinese/SentencePanel";
+import { AppText } from "@/src/components/kit/AppText";
+import { Card } from "@/src/components/kit/Surface";
+import { RecordingsContext } from "@/src/media/useNativeSpeech";
+import { WordFacts } from "./WordFacts";
+
+interface WordEntryProps {
+  entry: DictionaryEntry;
+  /** Shown between the word and its examples. */
+  children?: ReactNode;
+}
+
+export function WordEntry({ entry, children }: WordEntryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RecordingsContext value={entry.recordings}>
+      <Card>
+        <WordPlayer word={entry.word} />
+        <WordFacts word={entry.word} />
+      </Card>
+      {children}
+      {entry.sentences.length > 0 && (
+        <Card>
+          <AppText variant="label">{t("dictionary.examples")}</AppText>
+          {entry.sentences.map((sentence) => (
+            <SentencePanel key={sentence.id} sentence={sentence} />
+          ))}
+        </Card>
+      )}
+    </RecordingsContext>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+import { StyleSheet } from "react-native";
+import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, SHADOWS } from "@/constants/layout";
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Row } from "./Layout";
+import { Tile } from "./Surface";
+
+type NoticeKind = "success" | "danger";
+
+export function showNotice(message: string, kind: NoticeKind = "success"): void {
+  Toast.show({ type: kind, text1: message });
+}
+
+function Notice({ message, kind }: { message: string | undefined; kind: NoticeKind }): ReactNode {
+  return (
+    <Tile role="alert" style={styles.notice}>
+      <Row>
+        <Icon name={kind === "success" ? "checkmark-circle" : "alert-circle"} color={kind} />
+        <AppText variant="strong">{message}</AppText>
+      </Row>
+    </Tile>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) => isVisible && <Notice message={text1} kind="success" />,
+  danger: ({ text1, isVisible }) => isVisible && <Notice message={text1} kind="danger" />,
+};
+
+export function NoticeHost(): ReactNode {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + GAPS.tile} />;
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    maxWidth: CONTENT_WIDTHS.form,
+    marginHorizontal: PAGE_INSETS.side,
+    boxShadow: SHADOWS.primaryButton,
+  },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode, Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, type ContentWidth } from "@/constants/layout";
+import { createThemedStyles } from "@/src/theme/useTheme";
+
+interface ScreenBodyProps {
+  children: ReactNode;
+  /** Stays at the bottom, above the keyboard and the home bar. */
+  footer?: ReactNode;
+  width?: ContentWidth;
+  isCentered?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+interface ScreenFrameProps {
+  children: ReactNode;
+  /** Stays at the top; usually a `TopBar`. */
+  header?: ReactNode;
+  width?: ContentWidth;
+}
+
+/** The page's background, safe area and fixed header, for a screen that scrolls by its own means. */
+export function ScreenFrame({ children, header, width = "column" }: ScreenFrameProps): ReactNode {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      {header && <View style={[styles.column, { maxWidth: CONTENT_WIDTHS[width] }]}>{header}</View>}
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A scrolling column with an optional footer. A lesson step is one, inside the lesson's frame. */
+export function ScreenBody({
+  children,
+  footer,
+  width = "column",
+  isCentered,
+  scrollRef,
+}: ScreenBodyProps): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const column = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
+  const paddingBottom = footer ? GAPS.tile : PAGE_INSETS.bottom + bottom;
+  return (
+    <>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          column,
+          styles.content,
+          isCentered && styles.centered,
+          { paddingBottom },
+        ]}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={[column, styles.footer, { paddingBottom: Math.max(bottom, GAPS.card) }]}>
+          {footer}
+        </View>
+      )}
+    </>
+  );
+}
+
+export function Screen({ header, ...bodyProps }: ScreenFrameProps & ScreenBodyProps): ReactNode {
+  return (
+    <ScreenFrame header={header} width={bodyProps.width}>
+      <ScreenBody {...bodyProps} />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  column: { width: "100%", alignSelf: "center", paddingHorizontal: PAGE_INSETS.side },
+  content: { flexGrow: 1, gap: GAPS.page, paddingTop: GAPS.small },
+  centered: { justifyContent: "center" },
+  footer: { gap: GAPS.tile, paddingTop: GAPS.small },
+}));

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import type { ColorName } from "@/constants/colors";
+import { AppText } from "./AppText";
+import { Tile } from "./Surface";
+
+interface StatTileProps {
+  value: string | number;
+  label: string;
+  color?: ColorName;
+}
+
+/** Put two or three in a `Row` with `align="stretch"`. */
+export function StatTile({ value, label, color }: StatTileProps): ReactNode {
+  return (
+    <Tile grows accessible role="group" aria-label={`${label}: ${value}`}>
+      <AppText variant="statistic" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
+      <AppText variant="small">{label}</AppText>
+    </Tile>
+  );
+}

@@ -1,0 +1,2 @@
+export type MascotName = "mango" | "lichi";
+export type MascotPose = "greeting" | "listening" | "celebrating" | "encouraging";

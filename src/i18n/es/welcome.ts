@@ -1,0 +1,18 @@
+export const welcome = {
+  title: "Aprende chino con Tonada",
+  subtitle: "Mandarín explicado en español, desde cero hasta HSK 5. Entra o crea tu cuenta gratis.",
+  email: "Correo",
+  emailPlaceholder: "nombre@ejemplo.com",
+  password: "Contraseña",
+  sendCode: "Enviarme un código",
+  usePassword: "Entrar con contraseña",
+  useCode: "Entrar con un código",
+  signIn: "Entrar",
+  codeTitle: "Revisa tu correo",
+  codeSubtitle: "Enviamos un código de seis dígitos a {{email}}. Vence en 10 minutos.",
+  code: "Código",
+  resendCode: "Reenviar",
+  codeResent: "Te enviamos un código nuevo.",
+  changeEmail: "Otro correo",
+  offline: "Para entrar necesitas conexión a internet.",
+} as const;

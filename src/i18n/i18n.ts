@@ -1,0 +1,20 @@
+import { createInstance } from "i18next";
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import "intl-pluralrules";
+import { initReactI18next } from "react-i18next";
+import { translation } from "./translation";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "es",
+  resources: { es: { translation } },
+  // React renders strings as text, so escaping would show entities.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,17 @@
+import { audio } from "./es/audio";
+import { common } from "./es/common";
+import { dictionary } from "./es/dictionary";
+import { home } from "./es/home";
+import { onboarding } from "./es/onboarding";
+import { profile } from "./es/profile";
+import { welcome } from "./es/welcome";
+
+export const translation = {
+  audio,
+  common,
+  dictionary,
+  home,
+  onboarding,
+  profile,
+  welcome,
+};

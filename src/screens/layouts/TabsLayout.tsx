@@ -1,0 +1,37 @@
+import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import { Tabs } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Icon } from "@/src/components/kit/Icon";
+import { TabBar } from "@/src/components/navigation/TabBar";
+import { useIsWideLayout } from "@/src/theme/useTheme";
+
+function buildTabOptions(
+  title: string,
+  icon: "home" | "book" | "trophy" | "person",
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, size }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={size}
+        color={focused ? "heading" : "label"}
+      />
+    ),
+  };
+}
+
+export function TabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  const tabBarPosition = useIsWideLayout() ? "top" : "bottom";
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tabs.Screen name="index" options={buildTabOptions(t("common.tabs.home"), "home")} />
+      <Tabs.Screen name="profile" options={buildTabOptions(t("common.tabs.profile"), "person")} />
+    </Tabs>
+  );
+}

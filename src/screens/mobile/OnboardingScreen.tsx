@@ -1,0 +1,92 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMutation } from "@tanstack/react-query";
+import { countrySchema, profileSchema } from "@tonada/core/contract/user";
+import { getLocales } from "expo-localization";
+import { useState, type ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { updateAccount } from "@/src/api/account";
+import { getErrorMessage } from "@/src/api/errors";
+import { AppText } from "@/src/components/kit/AppText";
+import { Button } from "@/src/components/kit/Button";
+import { ErrorText } from "@/src/components/kit/ErrorText";
+import { Column, Row } from "@/src/components/kit/Layout";
+import { ProgressBar } from "@/src/components/kit/ProgressBar";
+import { ScreenBody, ScreenFrame } from "@/src/components/kit/Screen";
+import { Card } from "@/src/components/kit/Surface";
+import { TopBar } from "@/src/components/kit/TopBar";
+import { Mascot } from "@/src/components/mascots/Mascot";
+import { IdentityFields, type ProfileValues } from "@/src/components/onboarding/IdentityFields";
+import { StartLevelField } from "@/src/components/onboarding/StartLevelField";
+import { ScriptChoices } from "@/src/components/preferences/ScriptChoices";
+import { signOut } from "@/src/session/session";
+import { usePreferences } from "@/src/settings/preferences";
+
+const PAGES = ["identity", "level", "script"] as const;
+
+export function OnboardingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [pageIndex, setPageIndex] = useState(0);
+  const { control, handleSubmit } = useForm<ProfileValues>({
+    resolver: zodResolver(profileSchema),
+    defaultValues: {
+      displayName: "",
+      country: countrySchema.safeParse(getLocales()[0]?.regionCode).data,
+      startLevel: 1,
+    },
+  });
+  const submission = useMutation({
+    mutationFn: (profile: ProfileValues) =>
+      updateAccount({ ...profile, ...usePreferences.getState() }),
+  });
+
+  const page = PAGES[pageIndex] ?? "identity";
+  const isLastPage = pageIndex === PAGES.length - 1;
+  const goForward = handleSubmit((profile) =>
+    isLastPage ? submission.mutate(profile) : setPageIndex(pageIndex + 1),
+  );
+  const goBackward = (): void => (pageIndex === 0 ? void signOut() : setPageIndex(pageIndex - 1));
+
+  const header = (
+    <TopBar onExit={goBackward}>
+      <ProgressBar
+        fraction={(pageIndex + 1) / PAGES.length}
+        accessibilityLabel={t("onboarding.progress", {
+          step: pageIndex + 1,
+          stepCount: PAGES.length,
+        })}
+      />
+    </TopBar>
+  );
+  const footer = (
+    <>
+      <ErrorText message={submission.error && getErrorMessage(submission.error)} />
+      <Button
+        label={t(isLastPage ? "onboarding.finish" : "common.continue")}
+        isBusy={submission.isPending}
+        onPress={goForward}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame width="form" header={header}>
+      <ScreenBody key={page} width="form" footer={footer}>
+        <Row>
+          <Column gap="tight" grows>
+            <AppText variant="statistic" role="heading">
+              {t(`onboarding.${page}.title`)}
+            </AppText>
+            <AppText variant="small">{t(`onboarding.${page}.subtitle`)}</AppText>
+          </Column>
+          <Mascot name={pageIndex % 2 === 0 ? "mango" : "lichi"} pose="greeting" size={72} />
+        </Row>
+        <Card>
+          {page === "identity" && <IdentityFields control={control} />}
+          {page === "level" && <StartLevelField control={control} />}
+          {page === "script" && <ScriptChoices />}
+        </Card>
+      </ScreenBody>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from "@/constants/colors";
+import { WIDE_LAYOUT_MIN_WIDTH } from "@/constants/layout";
+import { usePreferences } from "@/src/settings/preferences";
+
+export function useIsDarkTheme(): boolean {
+  const theme = usePreferences((preferences) => preferences.theme);
+  const systemScheme = useColorScheme();
+  return (theme === "system" ? systemScheme : theme) === "dark";
+}
+
+export function useColors(): Colors {
+  return useIsDarkTheme() ? DARK_COLORS : LIGHT_COLORS;
+}
+
+export function useIsWideLayout(): boolean {
+  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+/** Builds a StyleSheet per theme, and returns a hook that picks the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
+  return function useStyles(): Styles {
+    return useIsDarkTheme() ? darkStyles : lightStyles;
+  };
+}
