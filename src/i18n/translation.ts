@@ -1,6 +1,7 @@
 import { audio } from "./es/audio";
 import { common } from "./es/common";
 import { dictionary } from "./es/dictionary";
+import { handwriting } from "./es/handwriting";
 import { home } from "./es/home";
 import { onboarding } from "./es/onboarding";
 import { profile } from "./es/profile";
@@ -10,6 +11,7 @@ export const translation = {
   audio,
   common,
   dictionary,
+  handwriting,
   home,
   onboarding,
   profile,
