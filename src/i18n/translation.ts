@@ -5,6 +5,7 @@ import { handwriting } from "./es/handwriting";
 import { home } from "./es/home";
 import { onboarding } from "./es/onboarding";
 import { profile } from "./es/profile";
+import { sync } from "./es/sync";
 import { welcome } from "./es/welcome";
 
 export const translation = {
@@ -15,5 +16,6 @@ export const translation = {
   home,
   onboarding,
   profile,
+  sync,
   welcome,
 };

@@ -4,23 +4,25 @@ import { useEffect, type ReactNode } from "react";
 import { accountQuery } from "@/src/api/account";
 import { clearQueryCache } from "@/src/api/queryClient";
 import { useTokenState } from "@/src/api/tokens";
-import { QueryView } from "@/src/components/kit/QueryView";
+import { LoadingCard, QueryView } from "@/src/components/kit/QueryView";
 import { Screen } from "@/src/components/kit/Screen";
+import { useSyncSession } from "@/src/sync/syncSession";
 
 export function RootNavigator(): ReactNode {
   const isSignedIn = useTokenState((state) => state.tokens !== null);
   const account = useQuery({ ...accountQuery, enabled: isSignedIn });
   const isOnboarded = Boolean(account.data?.user.displayName);
+  const isLearnerStateLoaded = useSyncSession(isSignedIn ? account.data?.user.id : undefined);
 
   // In an effect, so that the screens that read the account are unmounted first.
   useEffect(() => {
     if (!isSignedIn) void clearQueryCache();
   }, [isSignedIn]);
 
-  if (isSignedIn && !account.data) {
+  if (isSignedIn && !isLearnerStateLoaded) {
     return (
       <Screen width="form" isCentered>
-        <QueryView query={account}>{() => null}</QueryView>
+        <QueryView query={account}>{() => <LoadingCard />}</QueryView>
       </Screen>
     );
   }
