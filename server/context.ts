@@ -1,0 +1,27 @@
+import { openDatabase, type Database } from "./database/database";
+import { createSmtpMailer, type Mailer } from "./mail/mailer";
+import { MediaStore } from "./media/MediaStore";
+import type { Settings } from "./settings";
+
+export interface Clock {
+  now(): Date;
+}
+
+/** The server's dependencies. An entry point creates it, and may replace any of them. */
+export interface ServerContext {
+  settings: Settings;
+  database: Database;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  clock: Clock;
+}
+
+export function createContext(settings: Settings): ServerContext {
+  return {
+    settings,
+    database: openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mediaStore: new MediaStore(settings.MEDIA_DIRECTORY),
+    clock: { now: () => new Date() },
+  };
+}

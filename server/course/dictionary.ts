@@ -1,0 +1,70 @@
+import { getSyllableRecordingKey } from "@tonada/core/chinese/playbackPlan";
+import { TONES } from "@tonada/core/chinese/syllable";
+import { SYLLABLE_TABLE } from "@tonada/core/chinese/syllableTable";
+import type { EndpointResponse } from "@tonada/core/contract/endpoint";
+import type { Sentence } from "@tonada/core/contract/text";
+import type { DictionaryEntry, getSyllableEndpoint } from "@tonada/core/contract/word";
+import { and, eq, sql } from "drizzle-orm";
+import type { Queryable } from "../database/database";
+import { ApiError } from "../http/ApiError";
+import { findRecordings, listSentenceRecordingKeys, listWordRecordingKeys } from "./recordings";
+import { lessons, sentences, sentenceWords, words } from "./tables";
+import { findWordRows, serializeWords } from "./words";
+
+const MAX_EXAMPLE_SENTENCES = 4;
+const MAX_WORDS_PER_TONE = 6;
+
+async function listExampleSentences(database: Queryable, wordId: string): Promise<Sentence[]> {
+  const rows = await database
+    .select({ id: sentences.id, tokens: sentences.tokens, spanish: sentences.spanish })
+    .from(sentenceWords)
+    .innerJoin(lessons, eq(lessons.id, sentenceWords.lessonId))
+    .innerJoin(
+      sentences,
+      and(
+        eq(sentences.lessonId, sentenceWords.lessonId),
+        eq(sentences.id, sentenceWords.sentenceId),
+      ),
+    )
+    .where(and(eq(sentenceWords.wordId, wordId), eq(lessons.published, true)))
+    .orderBy(sentenceWords.exampleRank, sentenceWords.sentenceId)
+    .limit(MAX_EXAMPLE_SENTENCES);
+  // Two lessons may have the same sentence.
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
+export async function getDictionaryEntry(
+  database: Queryable,
+  wordId: string,
+): Promise<DictionaryEntry> {
+  const [word] = await serializeWords(database, await findWordRows(database, [wordId]));
+  if (!word) throw new ApiError(404, "word_not_found", "No encontramos esa palabra.");
+  const examples = await listExampleSentences(database, wordId);
+  const keys = [...listWordRecordingKeys(word), ...examples.flatMap(listSentenceRecordingKeys)];
+  return { word, sentences: examples, recordings: await findRecordings(database, keys) };
+}
+
+/** `base` is toneless pinyin. The words are the course's earliest ones for each tone. */
+export async function getSyllableEntry(
+  database: Queryable,
+  base: string,
+): Promise<EndpointResponse<typeof getSyllableEndpoint>> {
+  if (!SYLLABLE_TABLE.has(base))
+    throw new ApiError(404, "syllable_not_found", "Esa sílaba no existe.");
+  const rows = await database
+    .select()
+    .from(words)
+    .where(sql`${words.pinyinNumbered} ~* ${`(^| )${base}[1-5]`}`)
+    .orderBy(words.courseOrder);
+  const exampleRows = TONES.flatMap((tone) =>
+    rows
+      .filter((row) => row.pinyinNumbered.toLowerCase().split(" ").includes(`${base}${tone}`))
+      .slice(0, MAX_WORDS_PER_TONE),
+  );
+  const examples = await serializeWords(database, [...new Set(exampleRows)]);
+  const keys = [
+    ...TONES.map((tone) => getSyllableRecordingKey({ base, tone })),
+    ...examples.flatMap(listWordRecordingKeys),
+  ];
+  return { words: examples, recordings: await findRecordings(database, keys) };
+}

@@ -1,0 +1,74 @@
+import { getWordRecordingKey } from "@tonada/core/chinese/playbackPlan";
+import type { Word } from "@tonada/core/contract/word";
+import { and, eq, ilike, or, sql } from "drizzle-orm";
+import type { Queryable } from "../database/database";
+import { equalsAny } from "../database/queries";
+import { findRecordings } from "./recordings";
+import { words, type WordRow } from "./tables";
+
+const MAX_SEARCH_RESULTS = 50;
+
+/** Adds `audioUrl`, and leaves out the explanation, which is paid content. */
+export async function serializeWords(
+  database: Queryable,
+  rows: readonly WordRow[],
+): Promise<Word[]> {
+  const getKey = (row: WordRow): string => getWordRecordingKey(row.id, row.pinyinNumbered);
+  const recordings = await findRecordings(database, rows.map(getKey));
+  return rows.map((row) => ({
+    id: row.id,
+    simplified: row.simplified,
+    traditional: row.traditional,
+    pinyinNumbered: row.pinyinNumbered,
+    zhuyin: row.zhuyin,
+    spanishMeanings: row.spanishMeanings,
+    partOfSpeech: row.partOfSpeech,
+    measureWords: row.measureWords,
+    levelId: row.levelId,
+    videoId: null,
+    audioUrl: recordings[getKey(row)]?.url ?? null,
+  }));
+}
+
+/** In course order. Unknown ids are ignored. */
+export async function findWordRows(database: Queryable, ids: Iterable<string>): Promise<WordRow[]> {
+  return database
+    .select()
+    .from(words)
+    .where(equalsAny(words.id, [...ids]))
+    .orderBy(words.courseOrder);
+}
+
+/** In course order. Without `levelId`, the whole lexicon with its extras. */
+export async function listWords(database: Queryable, levelId?: number): Promise<Word[]> {
+  const rows = await database
+    .select()
+    .from(words)
+    .where(levelId === undefined ? undefined : eq(words.levelId, levelId))
+    .orderBy(words.courseOrder);
+  return serializeWords(database, rows);
+}
+
+/** A substring search in both scripts, the meanings, and numbered or toneless pinyin. */
+export async function searchWords(
+  database: Queryable,
+  searchText: string,
+  levelId?: number,
+): Promise<Word[]> {
+  const pattern = `%${searchText.replace(/[\\%_]/g, "\\$&")}%`;
+  const pinyinPattern = pattern.replaceAll(" ", "");
+  const matchesText = or(
+    ilike(words.simplified, pattern),
+    ilike(words.traditional, pattern),
+    sql`${words.spanishMeanings}::text ilike ${pattern}`,
+    sql`replace(${words.pinyinNumbered}, ' ', '') ilike ${pinyinPattern}`,
+    sql`translate(${words.pinyinNumbered}, ' 12345', '') ilike ${pinyinPattern}`,
+  );
+  const rows = await database
+    .select()
+    .from(words)
+    .where(and(matchesText, levelId === undefined ? undefined : eq(words.levelId, levelId)))
+    .orderBy(sql`length(${words.simplified})`, words.courseOrder)
+    .limit(MAX_SEARCH_RESULTS);
+  return serializeWords(database, rows);
+}

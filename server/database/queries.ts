@@ -1,0 +1,29 @@
+import { sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { PgColumn } from "drizzle-orm/pg-core";
+
+/** For a statement that always returns a row, such as `INSERT … RETURNING`. */
+export function getFirstRow<Row>(rows: readonly Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error("Expected at least 1 row, got 0");
+  return row;
+}
+
+/** Like `inArray`, with one array parameter instead of one parameter per value. */
+export function equalsAny(column: PgColumn, values: readonly (string | number)[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** The `set` of an upsert that takes every column named in `row` from the inserted values. */
+export function buildUpsertSet(row: object): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.keys(row).map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+  );
+}
+
+/** PostgreSQL takes at most 65,535 parameters in a statement. */
+export function splitIntoBatches<Row>(rows: readonly Row[], batchSize = 1000): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
+    rows.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -1,0 +1,38 @@
+import { z } from "zod";
+import { resolveProjectPath } from "./paths";
+import { StartupError } from "./startup";
+
+const directorySchema = z.string().transform(resolveProjectPath);
+const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+/** The keys are the names of the environment variables. docs/server.md describes each one. */
+export const settingsSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  TOKEN_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes("@"),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  CORS_ORIGINS: listSchema.pipe(z.array(z.url())).default([]),
+  TRUSTED_PROXIES: listSchema.default([]),
+  RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+  MEDIA_DIRECTORY: directorySchema.prefault(".data/media"),
+  COURSE_DIRECTORY: directorySchema.prefault("course"),
+  WEB_DIRECTORY: directorySchema.optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+/** `schema` is `settingsSchema`, or the part of it that a command needs. An empty value is unset. */
+export function parseSettings<T>(schema: z.ZodType<T>, environment: Environment): T {
+  const variables = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = schema.safeParse(Object.fromEntries(variables), {
+    error: (issue) => (issue.input === undefined ? "Required" : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(({ path, message }) => `  ${path.join(".")}: ${message}`);
+  throw new StartupError(["Invalid environment variables:", ...lines].join("\n"));
+}

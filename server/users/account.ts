@@ -1,0 +1,71 @@
+import { preferencesSchema, type Account, type User } from "@tonada/core/contract/user";
+import { getLocalDate } from "@tonada/core/rules/calendar";
+import { getCurrentStreakDays } from "@tonada/core/rules/streak";
+import { getRank } from "@tonada/core/rules/xp";
+import { eq, sql } from "drizzle-orm";
+import { signInCodes } from "../auth/tables";
+import type { ServerContext } from "../context";
+import { getEntitlement } from "../entitlements/entitlements";
+import { users, type UserRow } from "./tables";
+
+export function serializeUser(row: UserRow, now: Date): User {
+  return {
+    id: row.id,
+    authId: row.authId,
+    email: row.email,
+    role: row.role,
+    hasPassword: row.passwordHash !== null,
+    displayName: row.displayName,
+    country: row.country,
+    startLevel: row.startLevel,
+    script: row.script,
+    phonetic: row.phonetic,
+    theme: row.theme,
+    reminderTime: row.reminderTime,
+    remindersOn: row.remindersOn,
+    xp: row.xp,
+    rank: getRank(row.xp),
+    streakDays: getCurrentStreakDays(row, getLocalDate(now, row.timeZone)),
+    lastStudyDate: row.lastStudyDate,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function getAccount(
+  { database, clock }: ServerContext,
+  user: UserRow,
+): Promise<Account> {
+  const now = clock.now();
+  return {
+    user: serializeUser(user, now),
+    entitlement: await getEntitlement(database, user.id, now),
+  };
+}
+
+export async function updateUser(
+  { database, clock }: ServerContext,
+  userId: string,
+  changes: Partial<UserRow>,
+): Promise<void> {
+  const changedAt = clock.now().toISOString();
+  const preferenceNames = Object.keys(changes).filter((name) => name in preferencesSchema.shape);
+  const times = JSON.stringify(
+    Object.fromEntries(preferenceNames.map((name) => [name, changedAt])),
+  );
+  await database
+    .update(users)
+    .set({ ...changes, preferenceTimes: sql`${users.preferenceTimes} || ${times}::jsonb` })
+    .where(eq(users.id, userId));
+}
+
+/** Other tables cascade from `users`. If the files cannot be removed, the account stays. */
+export async function deleteAccount(
+  { database, mediaStore }: ServerContext,
+  user: UserRow,
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    await transaction.delete(users).where(eq(users.id, user.id));
+    await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
+    await mediaStore.removePrivateDirectory(user.id);
+  });
+}
