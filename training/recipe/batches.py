@@ -1,0 +1,75 @@
+"""Packs examples into fixed-size batches."""
+
+import itertools
+from collections.abc import Iterator
+from typing import NamedTuple
+
+import numpy as np
+import torch
+from numpy.random import Generator
+from torch import Tensor
+from torch.utils.data import IterableDataset
+
+from recipe.audio import HOP_LENGTH, OUTPUT_STRIDE
+from recipe.examples import ExampleGenerator
+from recipe.segments import LABEL_COLUMNS, Segment, create_silence
+
+NOISE_ONLY_PROBABILITY = 0.015
+
+
+class Batch(NamedTuple):
+    waveforms: Tensor
+    # [batch, output frames, LABEL_COLUMNS]
+    labels: Tensor
+    pitch_hz: Tensor
+    # The [start, end] sample indices of each example inside its padding.
+    extents: Tensor
+
+
+def pack_segments(random: Generator, segments: list[Segment], frame_count: int) -> Batch:
+    """Crop or pad each segment to `frame_count` frames, at a random offset."""
+    waveforms = np.zeros((len(segments), frame_count, HOP_LENGTH), np.float32)
+    labels = np.zeros((len(segments), frame_count, len(LABEL_COLUMNS)), np.int64)
+    pitch_hz = np.zeros((len(segments), frame_count), np.float32)
+    extents = np.zeros((len(segments), 2), np.int64)
+    for row, segment in enumerate(segments):
+        length = min(frame_count, len(segment.labels))
+        source_start = random.integers(len(segment.labels) - length + 1)
+        target_start = random.integers(frame_count - length + 1)
+        source = slice(source_start, source_start + length)
+        target = slice(target_start, target_start + length)
+        waveforms[row, target] = segment.samples.reshape(-1, HOP_LENGTH)[source]
+        labels[row, target] = segment.labels[source]
+        pitch_hz[row, target] = segment.pitch_hz[source]
+        extents[row] = target.start * HOP_LENGTH, target.stop * HOP_LENGTH
+    return Batch(
+        torch.from_numpy(waveforms).flatten(1).half(),
+        torch.tensor(labels[:, ::OUTPUT_STRIDE]),
+        torch.tensor(pitch_hz[:, ::OUTPUT_STRIDE]),
+        torch.from_numpy(extents),
+    )
+
+
+class BatchStream(IterableDataset):
+    """An endless stream of batches that each hold about `batch_frame_count` input frames."""
+
+    def __init__(self, generator: ExampleGenerator, batch_frame_count: int) -> None:
+        self.batch_frame_count = batch_frame_count
+        self.schedule = [
+            (generator.draw_sentence, 512),
+            (generator.draw_lone_syllable, 96),
+            (generator.draw_sentence, 384),
+            (generator.draw_word, 176),
+        ]
+
+    def __iter__(self) -> Iterator[Batch]:
+        random = np.random.default_rng(torch.initial_seed())
+        # Workers have consecutive seeds, so consecutive batches hold different kinds of example.
+        for index in itertools.count(torch.initial_seed()):
+            draw_example, frame_count = self.schedule[index % len(self.schedule)]
+            is_noise = random.random(self.batch_frame_count // frame_count) < NOISE_ONLY_PROBABILITY
+            segments = [
+                create_silence(frame_count * 2 // 3) if is_noise_only else draw_example(random)
+                for is_noise_only in is_noise
+            ]
+            yield pack_segments(random, segments, frame_count)

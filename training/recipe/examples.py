@@ -1,0 +1,122 @@
+"""Draws training examples: lone syllables, words and sentences, at native and learner tempos."""
+
+from collections import Counter, defaultdict
+
+import numpy as np
+from numpy.random import Generator
+
+from recipe.segments import (
+    Segment,
+    Span,
+    Voice,
+    concatenate_segments,
+    create_silence,
+    draw_log_uniform,
+    draw_psola_voice,
+    draw_resampled_voice,
+    render_span,
+    render_with_random_tone,
+)
+from recipe.utterances import Utterance
+
+# Sets with these prefixes hold careful speech in citation form. The rest hold read sentences.
+CITATION_SET_PREFIXES = ("words", "syllables")
+
+
+def is_citation_form(utterance: Utterance) -> bool:
+    return utterance.clip.set_name.startswith(CITATION_SET_PREFIXES)
+
+
+class SyllableSampler:
+    """Draws syllables, favouring rare speakers, rare syllables and long, clear tokens."""
+
+    def __init__(self, utterances: list[Utterance]) -> None:
+        self.entries = [
+            (utterance, index) for utterance in utterances for index in range(len(utterance.labels))
+        ]
+        speaker_counts = Counter(utterance.clip.speaker for utterance, _ in self.entries)
+        speaker_sizes = np.array([speaker_counts[entry[0].clip.speaker] for entry in self.entries])
+        spellings = np.concatenate([utterance.labels[:, :2] for utterance in utterances])
+        _, indices, counts = np.unique(spellings, axis=0, return_inverse=True, return_counts=True)
+        boundaries = np.concatenate([utterance.boundaries for utterance in utterances])
+        durations = (boundaries[:, 2] - boundaries[:, 0]).clip(max=35)
+        self.cumulative_weights = np.cumsum(durations**2 / np.sqrt(speaker_sizes * counts[indices]))
+
+    def draw_syllable(self, random: Generator) -> tuple[Utterance, int]:
+        weight = random.uniform(0, self.cumulative_weights[-1])
+        return self.entries[int(np.searchsorted(self.cumulative_weights, weight))]
+
+
+def draw_voice(random: Generator, utterance: Utterance) -> Voice:
+    if random.random() < 0.4:
+        return draw_resampled_voice(random)
+    if is_citation_form(utterance):
+        duration_range = (0.45, 1.4)
+    else:
+        duration_range = (1.2, 2.6) if random.random() < 0.35 else (0.75, 1.25)
+    return draw_psola_voice(random, utterance, draw_log_uniform(random, *duration_range))
+
+
+def draw_span(random: Generator, utterance: Utterance, index: int, syllable_count: int) -> Span:
+    """Return up to `syllable_count` consecutive syllables that include the one at `index`."""
+    last_first = len(utterance.labels) - syllable_count
+    first = max(0, min(last_first, index - int(random.integers(syllable_count))))
+    end = min(len(utterance.labels), first + syllable_count)
+    margin_frames = int(random.integers(2, min(100, 15 * syllable_count)))
+    return Span(utterance, first, end, margin_frames)
+
+
+class ExampleGenerator:
+    def __init__(self, utterances: list[Utterance]) -> None:
+        self.citation_sampler = SyllableSampler(list(filter(is_citation_form, utterances)))
+        self.sentence_sampler = SyllableSampler(
+            [utterance for utterance in utterances if not is_citation_form(utterance)]
+        )
+        self.utterances_by_speaker = defaultdict(list)
+        for utterance in utterances:
+            self.utterances_by_speaker[utterance.clip.speaker].append(utterance)
+
+    def draw_source(self, random: Generator, citation_share: float) -> tuple[Utterance, int]:
+        if random.random() < citation_share:
+            return self.citation_sampler.draw_syllable(random)
+        return self.sentence_sampler.draw_syllable(random)
+
+    def draw_lone_syllable(self, random: Generator) -> Segment:
+        utterance, index = self.draw_source(random, citation_share=0.45)
+        span = draw_span(random, utterance, index, 1)
+        if is_citation_form(utterance) and random.random() < 0.75:
+            return render_span(random, span, draw_voice(random, utterance))
+        if random.random() < 0.2:
+            return render_span(random, span, draw_resampled_voice(random))
+        start, _, end = utterance.boundaries[index]
+        duration_ratio = min(4, draw_log_uniform(random, 22, 85) / (end - start))
+        voice = draw_psola_voice(random, utterance, duration_ratio)
+        return render_with_random_tone(random, span, voice)
+
+    def draw_word(self, random: Generator) -> Segment:
+        utterance, index = self.draw_source(random, citation_share=0.35)
+        span = draw_span(random, utterance, index, int(random.integers(2, 6)))
+        return render_span(random, span, draw_voice(random, utterance))
+
+    def draw_sentence(self, random: Generator) -> Segment:
+        if random.random() < 0.3:
+            return self.draw_spliced_sentence(random)
+        utterance, index = self.sentence_sampler.draw_syllable(random)
+        span = draw_span(random, utterance, index, 20)
+        return render_span(random, span, draw_voice(random, utterance))
+
+    def draw_spliced_sentence(self, random: Generator) -> Segment:
+        """Join unrelated spans of one speaker, so that context does not predict a syllable."""
+        source, _ = self.draw_source(random, citation_share=0.25)
+        voice = draw_voice(random, source)
+        utterances = self.utterances_by_speaker[source.clip.speaker]
+        pause_probability = random.random()
+        segments = []
+        for _ in range(7):
+            utterance = utterances[random.integers(len(utterances))]
+            first = int(random.integers(len(utterance.labels)))
+            end = min(len(utterance.labels), first + int(random.integers(1, 5)))
+            segments.append(render_span(random, Span(utterance, first, end, 2), voice))
+            if random.random() < pause_probability:
+                segments.append(create_silence(int(draw_log_uniform(random, 3, 70))))
+        return concatenate_segments(segments)
