@@ -27,7 +27,7 @@ function tryParseSyllables(pinyinNumbered: string): Syllable[] | null {
     const parts = SYLLABLE_TABLE.get(base);
     const tone = TONES.find((candidate) => part.endsWith(String(candidate)));
     if (!parts || !tone) return null;
-    syllables.push({ ...parts, base, tone, hasErhua: false, isCapitalized: /^[A-Z]/.test(part) });
+    syllables.push({ base, tone, hasErhua: false, isCapitalized: /^[A-Z]/.test(part), ...parts });
   }
   return syllables;
 }

@@ -28,3 +28,9 @@ export function sortBy<Item>(items: readonly Item[], getRank: (item: Item) => nu
 export function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }
+
+/** `items` starting at `offset` modulo their count, and wrapping around. */
+export function rotate<Item>(items: readonly Item[], offset: number): Item[] {
+  const startIndex = offset % Math.max(items.length, 1);
+  return [...items.slice(startIndex), ...items.slice(0, startIndex)];
+}

@@ -1,8 +1,10 @@
 import { LEVEL_IDS } from "../contract/level";
 import type { CharacterData } from "./characterData";
+import { checkBuiltLesson } from "./checks/checkBuiltLesson";
 import { checkSource } from "./checks/checkSource";
 import { uniqueBy } from "./collections";
 import type { CompiledCourse, CompiledLevel, CourseProblem } from "./compiledCourse";
+import { createWordPool } from "./games/wordPool";
 import { buildLesson, type CourseContext } from "./lessons/buildLesson";
 import { buildVocabulary } from "./lessons/buildVocabulary";
 import { indexNewCharacters } from "./lessons/buildWordSteps";
@@ -44,6 +46,7 @@ export function compileCourse(
   const { lexicon, words } = buildVocabulary(source, characterData, report);
   const context: CourseContext = {
     lexicon,
+    pool: createWordPool(words),
     newCharacterIndexesByWordId: indexNewCharacters(words),
     drawingsByName: source.drawingsByName,
     characterData,
@@ -52,7 +55,11 @@ export function compileCourse(
   checkSource(source, context);
   const lessons = listLessonPositions(source.units, words)
     .filter(({ unit }) => isSelected(unit.filePath))
-    .map((position) => buildLesson(position, context));
+    .map((position) => {
+      const lesson = buildLesson(position, context);
+      checkBuiltLesson(lesson, position.lesson, context);
+      return lesson;
+    });
 
   return { levels: buildLevels(source.units), words, lessons, problems: sortProblems(problems) };
 }

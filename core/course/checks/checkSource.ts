@@ -9,7 +9,7 @@ import { checkDrawing } from "./checkDrawing";
 import { checkLaterWords } from "./checkLaterWords";
 import { checkRepetition } from "./checkRepetition";
 
-interface CheckContext {
+export interface CheckContext {
   lexicon: Lexicon;
   characterData: CharacterData;
   report: ReportProblem;

@@ -2,11 +2,12 @@ import type { ChoiceItem } from "../../contract/game";
 import type { Step } from "../../contract/step";
 import type { RichText } from "../../contract/text";
 import type { CharacterData } from "../characterData";
+import { createChoiceItem, createProse } from "../games/itemFactory";
 import { getChildId } from "../ids";
 import type { Keyword } from "../parsing/lineSyntax";
 import { splitMeanings, type ReportProblem, type SourceFile } from "../parsing/sourceLines";
 import { filterNodes, getColumn, listSentenceNodes, type SourceNode } from "../parsing/sourceNodes";
-import { createShuffle } from "../shuffle";
+import { createRandom } from "../random";
 import { listProseTokens } from "../text/resolveProse";
 import { buildWordSteps } from "./buildWordSteps";
 import type { NodeResolver } from "./nodeResolver";
@@ -62,21 +63,22 @@ function buildGrammarSteps(block: SourceNode, { id, resolver }: BlockContext): S
     }));
 }
 
-function buildQuestion(node: SourceNode, context: BlockContext): ChoiceItem {
-  const id = getChildId(context.id, getColumn(node));
-  const columns = node.columns.map((_, index) => context.resolver.resolveProse(node, index));
+function buildQuestion(node: SourceNode, { id, resolver }: BlockContext): ChoiceItem {
+  const columns = node.columns.map((_, index) => resolver.resolveProse(node, index));
   const [question = [], answer = [], ...distractors] = columns;
-  const options = createShuffle(id)([answer, ...distractors]);
-  return {
-    id,
-    kind: "choice",
-    wordId: null,
-    instruction: "Responde según el texto.",
-    prompt: [{ kind: "prose", text: question }],
-    options: options.map((text) => ({ kind: "prose", text })),
-    answerIndex: options.indexOf(answer),
-    explanation: ["Según el texto, la respuesta es «", ...answer, "»."],
-  };
+  const role = getColumn(node);
+  return createChoiceItem(
+    {
+      role,
+      wordId: null,
+      instruction: "Responde según el texto.",
+      prompt: [createProse(...question)],
+      answer: createProse(...answer),
+      distractors: distractors.map((text) => createProse(...text)),
+      explanation: ["Según el texto, la respuesta es «", ...answer, "»."],
+    },
+    { parentId: id, random: createRandom(getChildId(id, role)) },
+  );
 }
 
 function buildReadingSteps(block: SourceNode, context: BlockContext): Step[] {

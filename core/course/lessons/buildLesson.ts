@@ -1,8 +1,11 @@
 import { formatRichText } from "../../chinese/tokens";
+import type { LessonContent } from "../../contract/lesson";
 import type { Step } from "../../contract/step";
 import type { Token } from "../../contract/text";
 import { uniqueBy } from "../collections";
 import type { CompiledLesson } from "../compiledCourse";
+import { generateGames } from "../games/generateGames";
+import type { WordPool } from "../games/wordPool";
 import { getChildId, getLessonId } from "../ids";
 import {
   getColumn,
@@ -14,12 +17,18 @@ import {
 import type { Lexicon } from "../text/lexicon";
 import { listSentenceKeys } from "../text/resolveSentence";
 import { buildBlockSteps, type BlockContext } from "./buildBlockSteps";
-import { buildSentenceSpeech, MAX_SPOKEN_SYLLABLES } from "./buildSentenceSpeech";
+import { buildSentenceSpeech } from "./buildSentenceSpeech";
+import {
+  collectGameMaterial,
+  listHandwritingWords,
+  type MaterialSource,
+} from "./collectGameMaterial";
 import type { LessonPosition } from "./lessonPositions";
 import { NodeResolver } from "./nodeResolver";
 
 export interface CourseContext extends Omit<BlockContext, "id" | "levelId" | "resolver"> {
   lexicon: Lexicon;
+  pool: WordPool;
 }
 
 function findTokens(keys: readonly string[], lexicon: Lexicon): Token[] {
@@ -44,15 +53,31 @@ function getBlockRole(block: SourceNode, blocks: readonly SourceNode[]): string 
   return `${getName(block)}/${namesakes.indexOf(block)}`;
 }
 
-function listPreviewWords(blocks: SourceNode[], steps: Step[], lexicon: Lexicon): Token[] {
-  const words = findTokens(listValues(blocks, "palabra"), lexicon);
-  if (words.length > 0) return words;
-  return steps.flatMap((step) => (step.kind === "handwriting" ? [step.word] : []));
+function buildContent(source: MaterialSource): LessonContent {
+  const { lessonId, position, resolver, pool } = source;
+  const material = collectGameMaterial(source);
+  const games = generateGames(material, pool);
+  const sentences = uniqueBy(
+    position.lesson.blocks.flatMap(listSentenceNodes).map((node) => resolver.resolveSentence(node)),
+    (sentence) => sentence.id,
+  );
+  const isKnown = (token: Token): boolean => {
+    const word = pool.findWord(token.wordId);
+    if (!word) return false;
+    return word.levelId === null || word.courseOrder <= position.lastTaughtOrder;
+  };
+  const speech = buildSentenceSpeech({ lessonId, levelId: material.levelId, sentences, isKnown });
+  const gameSteps = games.map((game): Step => ({
+    id: getChildId(game.id, "step"),
+    kind: "game",
+    gameId: game.id,
+  }));
+  return { steps: [...source.steps, ...(speech ? [speech] : []), ...gameSteps], sentences, games };
 }
 
 export function buildLesson(position: LessonPosition, course: CourseContext): CompiledLesson {
   const { lesson, unit, order } = position;
-  const { lexicon, report } = course;
+  const { lexicon, pool, characterData, report } = course;
   const { levelId } = unit;
   const { blocks, location } = lesson;
   const lessonId = getLessonId(lesson.key);
@@ -62,17 +87,7 @@ export function buildLesson(position: LessonPosition, course: CourseContext): Co
     const id = getChildId(lessonId, getBlockRole(block, blocks));
     return buildBlockSteps(block, { ...course, id, levelId, resolver });
   });
-  const sentences = uniqueBy(
-    blocks.flatMap(listSentenceNodes).map((node) => resolver.resolveSentence(node)),
-    (sentence) => sentence.id,
-  );
-  const isKnown = (token: Token): boolean => token.wordId !== null;
-  const speech = buildSentenceSpeech({ lessonId, levelId, sentences, isKnown });
-  if (speech) steps.push(speech);
-  else if (levelId > 0) {
-    report(location, `Falta una frase de hasta ${MAX_SPOKEN_SYLLABLES} sílabas para decir.`);
-  }
-
+  const taughtWords = findTokens(listValues(blocks, "palabra"), lexicon);
   const title = resolver.resolveProse({ location, columns: [lesson.title] });
   return {
     id: lessonId,
@@ -84,7 +99,7 @@ export function buildLesson(position: LessonPosition, course: CourseContext): Co
     skill: lesson.skill,
     unitNumber: unit.unitNumber,
     unitTitle: unit.plan.title,
-    previewWords: listPreviewWords(blocks, steps, lexicon),
-    content: { steps, sentences, games: [] },
+    previewWords: taughtWords.length > 0 ? taughtWords : listHandwritingWords(steps),
+    content: buildContent({ lessonId, position, steps, resolver, pool, characterData }),
   };
 }
