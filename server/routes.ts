@@ -2,13 +2,19 @@ import type { FastifyInstance } from "fastify";
 import { registerAuthRoutes } from "./auth/routes";
 import { registerCourseRoutes } from "./course/routes";
 import { registerServiceRoutes } from "./http/routes";
+import { registerLeaderboardRoutes } from "./leaderboards/routes";
 import { registerMediaRoutes } from "./media/routes";
+import { registerProfileRoutes } from "./profile/routes";
+import { registerSyncRoutes } from "./sync/routes";
 import { registerUserRoutes } from "./users/routes";
 
 export function registerRoutes(app: FastifyInstance): void {
   registerServiceRoutes(app);
   registerAuthRoutes(app);
   registerUserRoutes(app);
+  registerProfileRoutes(app);
+  registerSyncRoutes(app);
+  registerLeaderboardRoutes(app);
   registerMediaRoutes(app);
   registerCourseRoutes(app);
 }

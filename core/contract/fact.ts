@@ -8,8 +8,11 @@ import { preferencesSchema } from "./user";
 export const ratingSchema = z.enum(["again", "hard", "good", "easy"]);
 export type Rating = z.infer<typeof ratingSchema>;
 
+/** Lowercase, as PostgreSQL returns it. */
+const idSchema = z.uuid().toLowerCase();
+
 const factFields = {
-  id: z.uuid(),
+  id: idSchema,
   at: z.iso.datetime({ offset: true }),
   timeZone: z
     .string()
@@ -18,23 +21,30 @@ const factFields = {
     .pipe(z.string("La zona horaria no existe.")),
 };
 
-const runFields = { runId: z.uuid(), lessonId: z.uuid(), lessonVersion: z.int32().positive() };
+const runFields = { runId: idSchema, lessonId: idSchema, lessonVersion: z.int32().positive() };
 
 /** One entry per model stroke: true when it passed at the first try. */
 const strokeResultsSchema = z.array(z.boolean()).min(1).max(64);
 
+const MAX_RUN_RESULTS = 1000;
+
 /** All that a lesson's score is worked out from, so that it needs no other fact to have arrived. */
-export const runResultsSchema = z.object({
-  /** By item id. */
-  firstAnswers: z.record(z.uuid(), answerSchema),
-  /** By step id. */
-  strokeResults: z.record(z.uuid(), strokeResultsSchema),
-  /** The best attempt by step id. The server reads `overall` from its own copy of the attempt. */
-  speechResults: z.record(
-    z.uuid(),
-    z.object({ attemptId: z.uuid(), overall: z.int().min(0).max(100) }),
-  ),
-});
+export const runResultsSchema = z
+  .object({
+    /** By item id. */
+    firstAnswers: z.record(idSchema, answerSchema),
+    /** By step id. */
+    strokeResults: z.record(idSchema, strokeResultsSchema),
+    /** The best attempt by step id. The server reads `overall` from its own copy of the attempt. */
+    speechResults: z.record(
+      idSchema,
+      z.object({ attemptId: idSchema, overall: z.int().min(0).max(100) }),
+    ),
+  })
+  .refine(
+    (results) => Object.values(results).flatMap(Object.keys).length <= MAX_RUN_RESULTS,
+    `Una lección puede tener hasta ${MAX_RUN_RESULTS} resultados.`,
+  );
 export type RunResults = z.infer<typeof runResultsSchema>;
 
 export const factSchema = z.discriminatedUnion("type", [
@@ -42,7 +52,7 @@ export const factSchema = z.discriminatedUnion("type", [
     ...factFields,
     ...runFields,
     type: z.literal("gameAnswered"),
-    itemId: z.uuid(),
+    itemId: idSchema,
     answer: answerSchema,
   }),
   z.object({
@@ -57,14 +67,14 @@ export const factSchema = z.discriminatedUnion("type", [
     hanzi: hanziSchema,
     strokeResults: strokeResultsSchema,
   }),
-  z.object({ ...factFields, type: z.literal("cardRated"), wordId: z.uuid(), rating: ratingSchema }),
+  z.object({ ...factFields, type: z.literal("cardRated"), wordId: idSchema, rating: ratingSchema }),
   z.object({
     ...factFields,
     type: z.literal("ratingUndone"),
-    wordId: z.uuid(),
-    ratingId: z.uuid(),
+    wordId: idSchema,
+    ratingId: idSchema,
   }),
-  z.object({ ...factFields, type: z.literal("wordAdded"), wordId: z.uuid() }),
+  z.object({ ...factFields, type: z.literal("wordAdded"), wordId: idSchema }),
   z.object({
     ...factFields,
     type: z.literal("preferenceSet"),

@@ -28,16 +28,20 @@ function calculateDueAt({ at, timeZone }: ZonedInstant, intervalDays: number): s
   return getStartOfLocalDate(dueDate, timeZone).toISOString();
 }
 
-export function createCard(wordId: string, added: ZonedInstant): ReviewCard {
+export function createCardDueAt(wordId: string, dueAt: string): ReviewCard {
   return {
     wordId,
     ease: INITIAL_EASE_HUNDREDTHS / 100,
     intervalDays: 1,
-    dueAt: calculateDueAt(added, 1),
+    dueAt,
     reps: 0,
     lapses: 0,
     lastRatingId: null,
   };
+}
+
+export function createCard(wordId: string, added: ZonedInstant): ReviewCard {
+  return createCardDueAt(wordId, calculateDueAt(added, 1));
 }
 
 export function isCardDue(card: ReviewCard, now: Date): boolean {

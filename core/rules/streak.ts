@@ -3,10 +3,15 @@ import { addDaysToDate } from "./calendar";
 
 export type Streak = Pick<LearnerState, "streakDays" | "longestStreakDays" | "lastStudyDate">;
 
-/** `streakDays` is the run of dates that ends at `lastStudyDate`, however long ago that is. */
-export function calculateStreak(studyDays: readonly StudyDay[]): Streak {
+const NO_STREAK: Streak = { streakDays: 0, longestStreakDays: 0, lastStudyDate: null };
+
+/**
+ * `streakDays` is the run of dates that ends at `lastStudyDate`, however long ago that is.
+ * `earlierStreak` is the result for the days before all of `studyDays`.
+ */
+export function calculateStreak(studyDays: readonly StudyDay[], earlierStreak = NO_STREAK): Streak {
   const dates = studyDays.filter((day) => day.xp > 0).map((day) => day.date);
-  const streak: Streak = { streakDays: 0, longestStreakDays: 0, lastStudyDate: null };
+  const streak = { ...earlierStreak };
   for (const date of dates.sort()) {
     const isConsecutive = streak.lastStudyDate === addDaysToDate(date, -1);
     streak.streakDays = isConsecutive ? streak.streakDays + 1 : 1;

@@ -103,10 +103,101 @@ CREATE TABLE "entitlement_periods" (
 	"ends_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ranking_buckets" (
+	"board" text NOT NULL,
+	"depth" integer NOT NULL,
+	"start_key" bigint NOT NULL,
+	"entry_count" integer NOT NULL,
+	CONSTRAINT "ranking_buckets_pk" PRIMARY KEY("board","depth","start_key")
+);
+--> statement-breakpoint
+CREATE TABLE "ranking_entries" (
+	"user_id" uuid NOT NULL,
+	"board" text NOT NULL,
+	"score" integer NOT NULL,
+	"reached_at" timestamp with time zone NOT NULL,
+	"sort_key" bigint NOT NULL,
+	CONSTRAINT "ranking_entries_pk" PRIMARY KEY("user_id","board")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "facts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"word_id" uuid,
+	"fact" jsonb NOT NULL,
+	CONSTRAINT "facts_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "handwriting_attempts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"hanzi" text NOT NULL,
+	"stroke_results" boolean[] NOT NULL,
+	"score" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "handwriting_attempts_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "learner_summaries" (
+	"user_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"longest_streak_days" integer NOT NULL,
+	"totals" jsonb NOT NULL,
+	"badges" jsonb NOT NULL,
+	"celebrated_rewards" jsonb NOT NULL,
+	CONSTRAINT "learner_summaries_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_progress" (
+	"user_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"level_id" integer NOT NULL,
+	"status" text NOT NULL,
+	"best_score" integer NOT NULL,
+	"has_passed_speech" boolean NOT NULL,
+	"completed_at" timestamp with time zone,
+	"last_studied_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "lesson_progress_pk" PRIMARY KEY("user_id","lesson_id")
+);
+--> statement-breakpoint
+CREATE TABLE "review_cards" (
+	"user_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"word_id" uuid NOT NULL,
+	"first_due_at" timestamp with time zone NOT NULL,
+	"ease" numeric(6, 2) NOT NULL,
+	"interval_days" integer NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"reps" integer NOT NULL,
+	"lapses" integer NOT NULL,
+	"last_rating_id" uuid,
+	CONSTRAINT "review_cards_pk" PRIMARY KEY("user_id","word_id")
+);
+--> statement-breakpoint
+CREATE TABLE "study_days" (
+	"user_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"date" date NOT NULL,
+	"xp" integer NOT NULL,
+	CONSTRAINT "study_days_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "xp_events" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"source" text NOT NULL,
+	"lesson_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	CONSTRAINT "xp_events_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -140,9 +231,23 @@ ALTER TABLE "sentence_words" ADD CONSTRAINT "sentence_words_sentence_fk" FOREIGN
 ALTER TABLE "sentences" ADD CONSTRAINT "sentences_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "words" ADD CONSTRAINT "words_level_id_levels_id_fk" FOREIGN KEY ("level_id") REFERENCES "public"."levels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "facts" ADD CONSTRAINT "facts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handwriting_attempts" ADD CONSTRAINT "handwriting_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "learner_summaries" ADD CONSTRAINT "learner_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_cards" ADD CONSTRAINT "review_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "study_days" ADD CONSTRAINT "study_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "lessons_level_index" ON "lessons" USING btree ("level_id","published","position");--> statement-breakpoint
 CREATE INDEX "sentence_words_word_index" ON "sentence_words" USING btree ("word_id","example_rank");--> statement-breakpoint
 CREATE INDEX "sentences_id_index" ON "sentences" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "words_level_index" ON "words" USING btree ("level_id","course_order");--> statement-breakpoint
-CREATE INDEX "entitlement_periods_user_index" ON "entitlement_periods" USING btree ("user_id");
+CREATE INDEX "entitlement_periods_user_index" ON "entitlement_periods" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ranking_entries_order_index" ON "ranking_entries" USING btree ("board","sort_key","reached_at","user_id");--> statement-breakpoint
+CREATE INDEX "facts_word_index" ON "facts" USING btree ("user_id","word_id") WHERE word_id is not null;--> statement-breakpoint
+CREATE INDEX "lesson_progress_revision_index" ON "lesson_progress" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "review_cards_revision_index" ON "review_cards" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "study_days_revision_index" ON "study_days" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "xp_events_time_index" ON "xp_events" USING btree ("user_id","created_at");

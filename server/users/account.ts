@@ -6,6 +6,12 @@ import { eq, sql } from "drizzle-orm";
 import { signInCodes } from "../auth/tables";
 import type { ServerContext } from "../context";
 import { getEntitlement } from "../entitlements/entitlements";
+import {
+  listRankingEntries,
+  moveToCountryBoards,
+  updateRankingBuckets,
+} from "../leaderboards/rankingEntries";
+import { lockUser } from "./lockUser";
 import { users, type UserRow } from "./tables";
 
 export function serializeUser(row: UserRow, now: Date): User {
@@ -52,10 +58,13 @@ export async function updateUser(
   const times = JSON.stringify(
     Object.fromEntries(preferenceNames.map((name) => [name, changedAt])),
   );
-  await database
-    .update(users)
-    .set({ ...changes, preferenceTimes: sql`${users.preferenceTimes} || ${times}::jsonb` })
-    .where(eq(users.id, userId));
+  await database.transaction(async (transaction) => {
+    await transaction
+      .update(users)
+      .set({ ...changes, preferenceTimes: sql`${users.preferenceTimes} || ${times}::jsonb` })
+      .where(eq(users.id, userId));
+    if (changes.country) await moveToCountryBoards(transaction, userId, changes.country);
+  });
 }
 
 /** Other tables cascade from `users`. If the files cannot be removed, the account stays. */
@@ -64,8 +73,11 @@ export async function deleteAccount(
   user: UserRow,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
+    await lockUser(transaction, user.id);
+    const rankingEntries = await listRankingEntries(transaction, user.id);
     await transaction.delete(users).where(eq(users.id, user.id));
     await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await mediaStore.removePrivateDirectory(user.id);
+    await updateRankingBuckets(transaction, rankingEntries);
   });
 }

@@ -1,0 +1,32 @@
+import type { FactOfType, FactType } from "@tonada/core/contract/fact";
+import type { LearnerUpdate } from "../LearnerUpdate";
+import { handleRatingFact, handleWordAdded } from "./cardHandlers";
+import { handleHandwritingAttempted } from "./handwritingHandler";
+import { handleGameAnswered, handleLessonFinished } from "./lessonHandlers";
+import { handlePreferenceSet, handleRewardsCelebrated } from "./profileHandlers";
+
+/**
+ * A handler runs once per fact, and must reach the same state in any order of facts. To refuse its
+ * fact it throws a 4xx `ApiError`, before it has changed anything.
+ */
+type FactHandlers = {
+  [Type in FactType]: (update: LearnerUpdate, fact: FactOfType<Type>) => void | Promise<void>;
+};
+
+const FACT_HANDLERS: FactHandlers = {
+  gameAnswered: handleGameAnswered,
+  lessonFinished: handleLessonFinished,
+  handwritingAttempted: handleHandwritingAttempted,
+  wordAdded: handleWordAdded,
+  cardRated: handleRatingFact,
+  ratingUndone: handleRatingFact,
+  preferenceSet: handlePreferenceSet,
+  rewardsCelebrated: handleRewardsCelebrated,
+};
+
+export async function handleFact<Type extends FactType>(
+  update: LearnerUpdate,
+  fact: FactOfType<Type> & { type: Type },
+): Promise<void> {
+  await FACT_HANDLERS[fact.type](update, fact);
+}
