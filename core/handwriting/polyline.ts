@@ -61,3 +61,11 @@ export function calculateCentroid(points: Polyline): Point {
 export function formatSvgPath(polyline: Polyline): string {
   return polyline.length === 0 ? "" : `M${polyline[0]}L${polyline.join(" ")}`;
 }
+
+const SLICE_POINT_COUNT = 61;
+
+/** The leading `fraction` of the polyline's length. */
+export function slicePolyline(polyline: Polyline, fraction: number): Point[] {
+  const points = resamplePolyline(polyline, SLICE_POINT_COUNT);
+  return points.slice(0, Math.round((SLICE_POINT_COUNT - 1) * fraction) + 1);
+}

@@ -6,6 +6,7 @@ import { home } from "./es/home";
 import { onboarding } from "./es/onboarding";
 import { profile } from "./es/profile";
 import { sync } from "./es/sync";
+import { pronunciation } from "./es/pronunciation";
 import { welcome } from "./es/welcome";
 
 export const translation = {
@@ -17,5 +18,6 @@ export const translation = {
   onboarding,
   profile,
   sync,
+  pronunciation,
   welcome,
 };

@@ -7,15 +7,14 @@ import { useColors } from "@/src/theme/useTheme";
 interface StrokeShapesProps {
   strokes: readonly Stroke[];
   color: ColorName;
-  opacity?: number;
   testID?: string;
 }
 
 /** Filled strokes, for use inside a `CharacterGrid`. */
-export function StrokeShapes({ strokes, color, opacity, testID }: StrokeShapesProps): ReactNode {
+export function StrokeShapes({ strokes, color, testID }: StrokeShapesProps): ReactNode {
   const fill = useColors()[color];
   return (
-    <G opacity={opacity}>
+    <G>
       {strokes.map(({ path }, index) => (
         <Path key={index} d={path} fill={fill} testID={testID} />
       ))}

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import type { ColorName } from "@/constants/colors";
+import { AppText } from "@/src/components/kit/AppText";
+import { Column, Row } from "@/src/components/kit/Layout";
+import { Mascot } from "./Mascot";
+import type { MascotName, MascotPose } from "./pose";
+
+export interface MascotMessageProps {
+  name: MascotName;
+  pose: MascotPose;
+  title: string;
+  message: string;
+  color?: ColorName;
+  /** Shown as the huge number. */
+  score?: number;
+  /** Whether a screen reader reads changes aloud. */
+  isAnnounced?: boolean;
+}
+
+export function MascotMessage({
+  name,
+  pose,
+  title,
+  message,
+  color,
+  score,
+  isAnnounced = true,
+}: MascotMessageProps): ReactNode {
+  return (
+    <Row aria-live={isAnnounced ? "polite" : "off"}>
+      <Mascot name={name} pose={pose} size={68} />
+      <Column gap="tight" grows>
+        <AppText variant="strong" color={color}>
+          {title}
+        </AppText>
+        <AppText variant="small">{message}</AppText>
+      </Column>
+      {score !== undefined && (
+        <AppText variant="number" color={color} testID="score">
+          {score}
+        </AppText>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { MAX_RECORDING_SEC, MIN_RECORDING_SEC } from "@tonada/core/contract/pronunciation";
+import { setAudioModeAsync, type AudioRecorder, type RecordingOptions } from "expo-audio";
+import { stopPlayback } from "@/src/media/playSegments";
+
+const POLL_INTERVAL_MS = 60;
+/** Recorded after the release, because learners let go during their last syllable. */
+const TAIL_MS = 200;
+const MAX_HOLD_MS = MAX_RECORDING_SEC * 1000 - TAIL_MS - POLL_INTERVAL_MS;
+/** Levels in dBFS that the meter shows as empty and as full. */
+const METER_FLOOR_DB = -55;
+const METER_CEILING_DB = -10;
+
+interface CaptureOptions {
+  recordingOptions: RecordingOptions;
+  stopSignal: AbortSignal;
+  /** `level` is from 0 to 1. */
+  onProgress: (level: number, elapsedMs: number) => void;
+}
+
+export interface Capture {
+  uri: string;
+  isTooShort: boolean;
+}
+
+function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
+function readLevel(recorder: AudioRecorder): number {
+  const { metering = METER_FLOOR_DB } = recorder.getStatus();
+  const level = (metering - METER_FLOOR_DB) / (METER_CEILING_DB - METER_FLOOR_DB);
+  return Math.min(Math.max(level, 0), 1);
+}
+
+/** Records until `stopSignal` aborts or the time limit is reached. */
+export async function captureRecording(
+  recorder: AudioRecorder,
+  { recordingOptions, stopSignal, onProgress }: CaptureOptions,
+): Promise<Capture> {
+  stopPlayback();
+  await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: true });
+  try {
+    // Without options, iOS would overwrite the previous recording's file.
+    await recorder.prepareToRecordAsync(recordingOptions);
+    // Also after an early release: only a started recorder can stop and free the microphone.
+    recorder.record();
+    const startMs = Date.now();
+    let elapsedMs = 0;
+    while (!stopSignal.aborted && elapsedMs < MAX_HOLD_MS) {
+      onProgress(readLevel(recorder), elapsedMs);
+      await sleep(POLL_INTERVAL_MS);
+      elapsedMs = Date.now() - startMs;
+    }
+    await sleep(TAIL_MS);
+    await recorder.stop();
+    if (!recorder.uri) throw new Error("recorder.uri is empty after stop()");
+    return { uri: recorder.uri, isTooShort: elapsedMs < MIN_RECORDING_SEC * 1000 };
+  } finally {
+    await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+  }
+}
