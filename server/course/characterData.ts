@@ -1,14 +1,10 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { createRequire } from "node:module";
 import path from "node:path";
 import { isNumberedPinyin } from "@tonada/core/chinese/syllable";
 import type { CharacterData } from "@tonada/core/course/characterData";
 import { Converter } from "opencc-js/cn2t";
 import { pinyin } from "pinyin-pro";
-
-const STROKE_DATA_DIRECTORY = path.dirname(
-  createRequire(import.meta.url).resolve("hanzi-writer-data/package.json"),
-);
+import { STROKE_DATA_DIRECTORY } from "./characters";
 
 function lookUpReading(hanzi: string): string {
   // pinyin-pro numbers the neutral tone 0, and returns a character that it does not know unchanged.

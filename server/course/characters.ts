@@ -8,7 +8,7 @@ interface HanziWriterCharacter {
   medians: Point[][];
 }
 
-const DATA_DIRECTORY = path.dirname(
+export const STROKE_DATA_DIRECTORY = path.dirname(
   createRequire(import.meta.url).resolve("hanzi-writer-data/package.json"),
 );
 
@@ -27,7 +27,7 @@ function flipPath(svgPath: string): string {
 
 async function readSourceCharacter(hanzi: string): Promise<HanziWriterCharacter | null> {
   try {
-    return JSON.parse(await readFile(path.join(DATA_DIRECTORY, `${hanzi}.json`), "utf8"));
+    return JSON.parse(await readFile(path.join(STROKE_DATA_DIRECTORY, `${hanzi}.json`), "utf8"));
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
     throw error;

@@ -101,6 +101,16 @@ export function checkUnitShape(unit: UnitSource, report: ReportProblem): void {
   }
 }
 
+/** An extra with the bare key of labelled entries would let sentences omit their label. */
+export function checkExtraLabels(words: readonly WordSource[], report: ReportProblem): void {
+  const labelledWords = words.filter((word) => word.levelId !== null && word.key.includes(":"));
+  const labelledHanzi = new Set(labelledWords.map((word) => word.simplified));
+  for (const { key, levelId, location } of words) {
+    if (levelId !== null || !labelledHanzi.has(key)) continue;
+    report(location, `${key} ya tiene entradas con etiqueta, así que este extra necesita una.`);
+  }
+}
+
 export function checkWordStrokes(
   words: readonly WordSource[],
   { hasStrokes }: CharacterData,

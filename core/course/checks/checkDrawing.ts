@@ -4,10 +4,11 @@ const VIEW_BOX = 'viewBox="0 0 320 180"';
 
 /** The light theme's colours. The app has a dark counterpart for these only. */
 // prettier-ignore
-const ALLOWED_PAINTS = new Set([
-  "NONE", "#FAFAFA", "#FFFFFF", "#F5F5F5", "#E5E7EB", "#102A43", "#486581", "#616E7C", "#17324D",
+export const DRAWING_COLORS = [
+  "#FAFAFA", "#FFFFFF", "#F5F5F5", "#E5E7EB", "#102A43", "#486581", "#616E7C", "#17324D",
   "#4B7040", "#F3F7F1", "#A2433F", "#FCF3F2", "#C62828", "#B85300", "#2A7A30", "#1565C0", "#666D75",
-]);
+];
+const ALLOWED_PAINTS = new Set(["NONE", ...DRAWING_COLORS]);
 
 const PAINT_PATTERN = /\b(?:fill|stroke|color)\s*(?:=\s*["']|:)\s*([^"';}]+)/g;
 

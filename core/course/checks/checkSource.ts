@@ -4,7 +4,13 @@ import type { CourseSource } from "../parsing/parseCourse";
 import type { ReportProblem } from "../parsing/sourceLines";
 import type { Lexicon } from "../text/lexicon";
 import { checkBlock } from "./checkBlock";
-import { checkSyllabus, checkUnitPlan, checkUnitShape, checkWordStrokes } from "./checkCoverage";
+import {
+  checkExtraLabels,
+  checkSyllabus,
+  checkUnitPlan,
+  checkUnitShape,
+  checkWordStrokes,
+} from "./checkCoverage";
 import { checkDrawing } from "./checkDrawing";
 import { checkLaterWords } from "./checkLaterWords";
 import { checkRepetition } from "./checkRepetition";
@@ -20,6 +26,7 @@ export function checkSource(source: CourseSource, context: CheckContext): void {
   const { lexicon, characterData, report } = context;
   checkSyllabus(source, report);
   checkWordStrokes(source.words, characterData, report);
+  checkExtraLabels(source.words, report);
   checkRepetition(source, report);
   checkLaterWords(source, report);
   for (const drawing of source.drawingsByName.values()) checkDrawing(drawing, report);

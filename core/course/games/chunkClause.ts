@@ -50,7 +50,7 @@ function isQuantityChunk(chunk: Chunk): boolean {
 }
 
 function isPreverbal(word: ClauseWord | undefined): boolean {
-  return classes.isAdverb(word) || classes.isModal(word);
+  return classes.isModal(word) || (classes.isAdverb(word) && !classes.isSentenceAdverb(word));
 }
 
 /** Phrases that a learner should see as one unit. */
@@ -60,10 +60,10 @@ const PHRASE_RULES: MergeRule[] = [
     (classes.isNumeral(left.at(-1)) || classes.isDeterminer(left.at(-1))) &&
     (classes.isNumeral(next) || classes.isMeasureWord(next)),
   // 下个, and then 下个月, 三个星期, 什么时候
-  (left, [next]) => classes.isCalendarDeterminer(left.at(-1)) && next?.token.simplified === "个",
+  (left, [next]) => classes.isCalendarDeterminer(left.at(-1)) && isWord(next, "个"),
   ([first], [next]) =>
     (classes.isCalendarDeterminer(first) || classes.isNumeral(first)) &&
-    classes.isCalendarUnit(next),
+    (classes.isCalendarUnit(next) || isWord(next, "小时")),
   (left, [next]) => isWord(left.at(-1), "什么") && classes.isNoun(next),
   // 很多, 很少
   ([first], [next]) => isWord(first, "很") && (isWord(next, "多") || isWord(next, "少")),
@@ -132,6 +132,33 @@ function mergeAroundTime(chunks: readonly Chunk[]): Chunk[] {
   );
 }
 
+/** The first word of a pair such as 又…又…, whose two members could trade places. */
+export function findCorrelative(words: readonly ClauseWord[]): ClauseWord | undefined {
+  return words.find(
+    (word, index) =>
+      classes.isCorrelative(word) &&
+      words.slice(index + 1).some((other) => isWord(other, word.token.simplified)),
+  );
+}
+
+/** Rules for the constructions that the clause has. */
+function listConstructionRules(words: readonly ClauseWord[]): MergeRule[] {
+  const rules: MergeRule[] = [];
+  // 我买的那本书 or 那本我买的书
+  if (words.some((word) => isWord(word, "的"))) rules.push(isQuantityChunk);
+  // 已经把书还了 or 把书已经还了
+  if (words.some((word) => isWord(word, "把"))) {
+    rules.push(
+      (left, [next]) =>
+        (classes.isAdverb(left.at(-1)) || classes.isAdjective(left.at(-1))) &&
+        (isWord(next, "把") || classes.isVerb(next)),
+    );
+  }
+  const correlative = findCorrelative(words);
+  if (correlative) rules.push((left, [next]) => [left.at(-1), next].includes(correlative));
+  return rules;
+}
+
 /** Groups the words of one clause into tiles that have as few right orders as possible. */
 export function chunkClause(words: readonly ClauseWord[]): Chunk[] {
   let chunks = words.map((word) => [word]);
@@ -141,8 +168,7 @@ export function chunkClause(words: readonly ClauseWord[]): Chunk[] {
   if (chunks.length > 3 || !classes.isVerb(chunks[1]?.[0])) {
     for (const rule of MOVABLE_WORD_RULES) chunks = mergeChunks(chunks, rule);
   }
-  // 我买的那本书 or 那本我买的书
-  if (words.some((word) => isWord(word, "的"))) chunks = mergeChunks(chunks, isQuantityChunk);
+  for (const rule of listConstructionRules(words)) chunks = mergeChunks(chunks, rule);
   for (const rule of SHORTENING_RULES) chunks = mergeChunks(chunks, rule, MAX_TILE_COUNT);
   return chunks;
 }

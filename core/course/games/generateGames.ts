@@ -67,14 +67,15 @@ function buildLessonItems(material: GameMaterial, context: WordItemContext): Ite
 /** A lesson's six games in playing order. The same material and pool give the same games. */
 export function generateGames(material: GameMaterial, pool: WordPool): Game[] {
   const { lessonId, levelId, lastTaughtOrder } = material;
+  const focusWords = [...new Set(material.focusWordIds)].flatMap((id) => pool.findWord(id) ?? []);
   const context: WordItemContext = {
     parentId: lessonId,
     random: createRandom(lessonId),
     pool,
-    // HSK 0 has no words of its own to offer as wrong options.
-    levelId: Math.max(levelId, 1),
+    // HSK 0 has no words of its own, so it borrows the level of those that it shows.
+    levelId: Math.max(levelId, ...focusWords.map((word) => word.levelId ?? 1)),
     lastTaughtOrder,
-    focusWords: [...new Set(material.focusWordIds)].flatMap((id) => pool.findWord(id) ?? []),
+    focusWords,
   };
   const buildItems = levelId === 0 ? buildBeginnerItems : buildLessonItems;
   const itemsByType = buildItems(material, context);

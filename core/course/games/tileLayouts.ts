@@ -2,6 +2,7 @@ import { isPunctuation } from "../../chinese/tokens";
 import type { Token } from "../../contract/text";
 import {
   chunkClause,
+  findCorrelative,
   isSubjectChunk,
   isTimeChunk,
   MAX_TILE_COUNT,
@@ -65,6 +66,7 @@ function hasAlternativeOpening([firstChunk = [], ...otherChunks]: readonly Chunk
   const [opening] = firstChunk;
   const laterWords = otherChunks.flat();
   if (isSentenceAdverb(opening) || isLinker(opening)) return true;
+  if (opening === findCorrelative([...firstChunk, ...laterWords])) return true;
   if (isGreeting(opening) && laterWords.every(isNoun)) return true;
   return laterWords.some((word) => word.token.simplified === "是")
     ? isReversibleEquation(opening, laterWords)

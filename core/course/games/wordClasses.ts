@@ -41,6 +41,7 @@ export const isNominal = defineClass(
 );
 export const isGreeting = defineClass([], "你好 谢谢 再见 对不起");
 export const isObjectMarker = defineClass([], "把 被 比");
+export const isCorrelative = defineClass([], "又 一边 边 不 没 有时 一会儿");
 export const isTitle = defineClass([], "老师 先生 女士 小姐 医生 经理 阿姨 叔叔 教授 师傅 人");
 export const isLocalizer = defineClass([], "上 下 里 外 中 内 前 后");
 export const isEnclitic = defineClass(["sufijo"], "的 地 得 了 着 过 之 的话 似的");
@@ -48,7 +49,7 @@ export const isDirectional = defineClass([], "来 去 回来 回去 过来 过�
 export const isModal = defineClass([], "想 要 会 能 能够 可以 应该 该 得 愿意 需要 敢 打算");
 
 /** Words for how often or how long, which may stand on either side of an object. */
-export const isFrequency = defineClass([], "一下 一会儿 次 遍 趟 回 半天 一点儿");
+export const isFrequency = defineClass([], "一下 一会儿 次 遍 趟 回 半天 一点儿 小时 分钟");
 
 /** Prepositions and conjunctions whose phrase or members could stand elsewhere in the clause. */
 export const isLinker = defineClass(

@@ -1,14 +1,11 @@
-import type { ChoiceItem } from "../../contract/game";
 import type { Step } from "../../contract/step";
 import type { RichText } from "../../contract/text";
 import type { CharacterData } from "../characterData";
-import { createChoiceItem, createProse } from "../games/itemFactory";
-import { getChildId } from "../ids";
 import type { Keyword } from "../parsing/lineSyntax";
 import { splitMeanings, type ReportProblem, type SourceFile } from "../parsing/sourceLines";
 import { filterNodes, getColumn, listSentenceNodes, type SourceNode } from "../parsing/sourceNodes";
-import { createRandom } from "../random";
 import { listProseTokens } from "../text/resolveProse";
+import { buildQuestion } from "./buildQuestion";
 import { buildWordSteps } from "./buildWordSteps";
 import type { NodeResolver } from "./nodeResolver";
 
@@ -63,32 +60,18 @@ function buildGrammarSteps(block: SourceNode, { id, resolver }: BlockContext): S
     }));
 }
 
-function buildQuestion(node: SourceNode, { id, resolver }: BlockContext): ChoiceItem {
-  const columns = node.columns.map((_, index) => resolver.resolveProse(node, index));
-  const [question = [], answer = [], ...distractors] = columns;
-  const role = getColumn(node);
-  return createChoiceItem(
-    {
-      role,
-      wordId: null,
-      instruction: "Responde según el texto.",
-      prompt: [createProse(...question)],
-      answer: createProse(...answer),
-      distractors: distractors.map((text) => createProse(...text)),
-      explanation: ["Según el texto, la respuesta es «", ...answer, "»."],
-    },
-    { parentId: id, random: createRandom(getChildId(id, role)) },
-  );
-}
-
-function buildReadingSteps(block: SourceNode, context: BlockContext): Step[] {
-  const { id, resolver } = context;
-  const lines = listSentenceNodes(block).map((node) => ({
+function buildReadingSteps(block: SourceNode, { id, resolver }: BlockContext): Step[] {
+  const lineNodes = listSentenceNodes(block);
+  const lines = lineNodes.map((node) => ({
     speaker: node.columns.length > 2 ? resolver.resolveTokens(node) : [],
     sentenceId: resolver.resolveSentence(node).id,
   }));
-  const questionNodes = filterNodes(block.children, "pregunta");
-  const questions = questionNodes.map((node) => buildQuestion(node, context));
+  const sentences = lineNodes.map((node) => resolver.resolveSentence(node));
+  const questions = filterNodes(block.children, "pregunta").map((node) => {
+    const columns = node.columns.map((_, index) => resolver.resolveProse(node, index));
+    const [question = [], answer = [], ...distractors] = columns;
+    return buildQuestion({ question, answer, distractors }, sentences, id);
+  });
   return [{ id, kind: "reading", title: resolver.resolveProse(block), lines, questions }];
 }
 

@@ -63,7 +63,10 @@ function resolveTopicCharacter(run: string, context: ProseContext): Token | unde
   const isTopicWord = context.topicWords.some((word) => word.simplified === run);
   if (!character || isTopicWord || /[一不]/.test(run)) return undefined;
 
-  const forms = listCandidates(run, context).filter(
+  const forms = [
+    ...listCandidates(run, context),
+    ...context.lexicon.listCharacterForms(run),
+  ].filter(
     (form) =>
       form.traditional === character.traditional &&
       form.pinyinNumbered.slice(0, -1) === character.pinyinNumbered.slice(0, -1),

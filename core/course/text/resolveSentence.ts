@@ -35,7 +35,7 @@ export function listSentenceKeys(text: string): string[] {
 export function resolvePinyin(text: string, report: ReportError): Token {
   const reading = normalizeReading(text);
   if (isNumberedPinyin(reading)) return createPinyinToken(reading);
-  report(`«{${text}}» no es pinyin con números de tono, como {ni3 hao3} o {ma5}.`);
+  report(`«{${text}}» no es pinyin con números de tono, como {ni3 hao3}, {ma5} o {na3 r5}.`);
   return createLiteralWord(text).token;
 }
 
