@@ -21,6 +21,8 @@ export const settingsSchema = z.object({
   MEDIA_DIRECTORY: directorySchema.prefault(".data/media"),
   COURSE_DIRECTORY: directorySchema.prefault("course"),
   WEB_DIRECTORY: directorySchema.optional(),
+  VOICES_DIRECTORY: directorySchema.optional(),
+  VOICES_BASE_URL: z.url().default("https://raw.githubusercontent.com"),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -1,15 +1,8 @@
-import { withConnection } from "@tonada/server/database/connection";
+import { getDatabaseUrlOrLocal, withConnection } from "@tonada/server/database/connection";
 import { getSqlState } from "@tonada/server/database/errors";
 import { randomBytes } from "node:crypto";
-import { userInfo } from "node:os";
 
 const UNDEFINED_DATABASE_SQL_STATE = "3D000";
-
-/** DATABASE_URL, or the database `tonada` on localhost with the same default role as psql. */
-export function getDevDatabaseUrl(): string {
-  const role = encodeURIComponent(process.env.PGUSER || userInfo().username);
-  return process.env.DATABASE_URL || `postgres://${role}@127.0.0.1:5432/tonada`;
-}
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
@@ -45,7 +38,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 /** Creates an empty database with a random name on the dev server, and returns its URL. */
 export async function createTemporaryDatabase(): Promise<string> {
   const name = `tonada_test_${randomBytes(8).toString("hex")}`;
-  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), name);
+  const databaseUrl = replaceDatabaseName(getDatabaseUrlOrLocal(), name);
   await createDatabase(databaseUrl);
   return databaseUrl;
 }

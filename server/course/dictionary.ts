@@ -4,6 +4,7 @@ import { SYLLABLE_TABLE } from "@tonada/core/chinese/syllableTable";
 import type { EndpointResponse } from "@tonada/core/contract/endpoint";
 import type { Sentence } from "@tonada/core/contract/text";
 import type { DictionaryEntry, getSyllableEndpoint } from "@tonada/core/contract/word";
+import { uniqueBy } from "@tonada/core/course/collections";
 import { and, eq, sql } from "drizzle-orm";
 import type { Queryable } from "../database/database";
 import { ApiError } from "../http/ApiError";
@@ -30,7 +31,7 @@ async function listExampleSentences(database: Queryable, wordId: string): Promis
     .orderBy(sentenceWords.exampleRank, sentenceWords.sentenceId)
     .limit(MAX_EXAMPLE_SENTENCES);
   // Two lessons may have the same sentence.
-  return [...new Map(rows.map((row) => [row.id, row])).values()];
+  return uniqueBy(rows, (row) => row.id);
 }
 
 export async function getDictionaryEntry(

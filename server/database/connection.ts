@@ -1,3 +1,4 @@
+import { userInfo } from "node:os";
 import pg from "pg";
 import { StartupError } from "../startup";
 import { CONNECTION_TIMEOUT_MS } from "./database";
@@ -24,4 +25,14 @@ export async function withConnection<T>(
   } finally {
     await client.end();
   }
+}
+
+/**
+ * For commands: DATABASE_URL, or the database `tonada` on localhost with psql's default role.
+ * The production server has no such default.
+ */
+export function getDatabaseUrlOrLocal(): string {
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+  const role = encodeURIComponent(process.env.PGUSER || userInfo().username);
+  return `postgres://${role}@127.0.0.1:5432/tonada`;
 }

@@ -7,10 +7,7 @@ import { parseSettings, settingsSchema, type Environment } from "@tonada/server/
 import { add } from "date-fns/add";
 import type { Duration } from "date-fns";
 import type { FastifyInstance } from "fastify";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { createTemporaryDatabase, dropDatabase } from "../../dev/server/databases";
+import { createTemporaryStorage } from "../../dev/server/temporaryStorage";
 import { createApiClient, type ApiClient } from "./apiClient";
 
 /** Stands still at its creation time until it is set or advanced. */
@@ -86,13 +83,11 @@ async function startInstance(
  * `const server = await startTestServer(); afterAll(() => server.close());`
  */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = await createTemporaryDatabase();
-  await migrateDatabase(databaseUrl);
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), "tonada-media-"));
+  const storage = await createTemporaryStorage();
+  await migrateDatabase(storage.environment.DATABASE_URL);
   const settings = parseSettings(settingsSchema, {
     ...TEST_ENVIRONMENT,
-    DATABASE_URL: databaseUrl,
-    MEDIA_DIRECTORY: mediaDirectory,
+    ...storage.environment,
     ...options.environment,
   });
   const server = await startInstance(createContext(settings), options);
@@ -100,8 +95,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...server,
     async close() {
       await server.close();
-      await dropDatabase(databaseUrl);
-      await rm(mediaDirectory, { recursive: true, force: true });
+      await storage.remove();
     },
   };
 }

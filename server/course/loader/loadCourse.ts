@@ -1,0 +1,40 @@
+import type { CourseProblem } from "@tonada/core/course/compiledCourse";
+import type { Queryable } from "../../database/database";
+import { courseLoads } from "../tables";
+import { fingerprintCourse } from "./fingerprintCourse";
+import { lockCourse, storeCourse } from "./storeCourse";
+
+export interface CourseLoadResult {
+  /** True when neither the course files nor the compiler changed since the last clean load. */
+  isSkipped: boolean;
+  newVersionCount: number;
+  problems: CourseProblem[];
+}
+
+/** Loads `courseDirectory` in one transaction, so learners see the old course or the new one. */
+export async function loadCourse(
+  database: Queryable,
+  courseDirectory: string,
+  now: Date,
+): Promise<CourseLoadResult> {
+  const fingerprint = await fingerprintCourse(courseDirectory);
+  return database.transaction(async (transaction) => {
+    await lockCourse(transaction);
+    const [lastLoad] = await transaction.select().from(courseLoads);
+    if (lastLoad?.fingerprint === fingerprint) {
+      return { isSkipped: true, newVersionCount: 0, problems: [] };
+    }
+
+    // Imported here so that a skipped load never holds the compiler's dictionaries in memory.
+    const { readCourse } = await import("../readCourse");
+    const course = await readCourse(courseDirectory);
+    const newVersionCount = await storeCourse(transaction, course, now);
+
+    await transaction.delete(courseLoads);
+    // A course with problems is compiled again at each start, so they are reported until fixed.
+    if (course.problems.length === 0) {
+      await transaction.insert(courseLoads).values({ fingerprint, loadedAt: now });
+    }
+    return { isSkipped: false, newVersionCount, problems: course.problems };
+  });
+}

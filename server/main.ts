@@ -1,0 +1,28 @@
+import { createContext } from "./context";
+import { unwrapQueryError } from "./database/errors";
+import { parseSettings, settingsSchema } from "./settings";
+import { startServer } from "./startServer";
+import { registerShutdown, runMain } from "./startup";
+import { importVoices } from "./voices/importVoices";
+import { createVoiceSource } from "./voices/voiceSource";
+
+await runMain(async () => {
+  const context = createContext(parseSettings(settingsSchema, process.env));
+  const server = await startServer(context);
+  const { log } = server.app;
+
+  // Lessons work without recordings, so the import runs while the server is already listening.
+  const shutdown = new AbortController();
+  const voiceImport = importVoices(context, createVoiceSource(context.settings), {
+    signal: shutdown.signal,
+  }).then(
+    (result) => log.info(result, "Recordings imported"),
+    (error: unknown) => log.warn({ err: unwrapQueryError(error) }, "Recording import stopped"),
+  );
+
+  registerShutdown(async () => {
+    shutdown.abort();
+    await voiceImport;
+    await server.close();
+  });
+});

@@ -1,0 +1,63 @@
+import { millisecondsInHour } from "date-fns/constants";
+import type { FastifyInstance } from "fastify";
+import { deleteExpiredRows } from "./auth/deleteExpiredRows";
+import { buildApp } from "./buildApp";
+import type { ServerContext } from "./context";
+import { loadCourse } from "./course/loader/loadCourse";
+import { closeDatabase } from "./database/database";
+import { unwrapQueryError } from "./database/errors";
+import { migrateDatabase } from "./database/migrateDatabase";
+import { listenOnPort } from "./http/listenOnPort";
+
+export interface RunningServer {
+  app: FastifyInstance;
+  port: number;
+  /** Stops accepting connections, finishes the requests in progress, and closes the database. */
+  close(): Promise<void>;
+}
+
+async function loadAndLogCourse({ context, log }: FastifyInstance): Promise<void> {
+  const { database, settings, clock } = context;
+  const { problems, ...result } = await loadCourse(
+    database,
+    settings.COURSE_DIRECTORY,
+    clock.now(),
+  );
+  log.info(result, "Course loaded");
+  if (problems.length === 0) return;
+  log.warn(
+    { problemCount: problems.length },
+    "The course has problems; run `npm run course:check`",
+  );
+}
+
+function scheduleCleanup({ context, log }: FastifyInstance): NodeJS.Timeout {
+  return setInterval(() => {
+    deleteExpiredRows(context).catch((error: unknown) =>
+      log.warn({ err: unwrapQueryError(error) }, "Could not delete expired rows"),
+    );
+  }, millisecondsInHour);
+}
+
+/** Migrates the database, loads the course, runs the entry point's `beforeListen`, and listens. */
+export async function startServer(
+  context: ServerContext,
+  beforeListen?: () => Promise<void>,
+): Promise<RunningServer> {
+  const { DATABASE_URL, HOST, PORT } = context.settings;
+  await migrateDatabase(DATABASE_URL);
+  const app = await buildApp(context);
+  await loadAndLogCourse(app);
+  await beforeListen?.();
+  const port = await listenOnPort(app, HOST, PORT);
+  const cleanupTimer = scheduleCleanup(app);
+  return {
+    app,
+    port,
+    async close() {
+      clearInterval(cleanupTimer);
+      await app.close();
+      await closeDatabase(context.database);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import decodeAudio from "audio-decode";
+import { isNotNull } from "drizzle-orm";
+import { existsSync } from "node:fs";
+import path from "node:path";
+import pMap from "p-map";
+import type { ServerContext } from "../context";
+import { recordings, words } from "../course/tables";
+import { planImport, type ImportTask } from "./planImport";
+import type { VoiceSource } from "./voiceSource";
+
+type ImportContext = Pick<ServerContext, "database" | "mediaStore">;
+
+export interface ImportOptions {
+  signal?: AbortSignal;
+  onProgress?: (doneCount: number, totalCount: number) => void;
+}
+
+export interface ImportResult {
+  importedCount: number;
+  /** Tasks with no file in the source, or with none that decodes. The next run tries them again. */
+  missingCount: number;
+}
+
+const CONCURRENCY = 8;
+
+/** Null when `content` holds no audio. */
+async function measureDurationSec(content: Uint8Array): Promise<number | null> {
+  const audio = await decodeAudio(content).catch(() => null);
+  const sampleCount = audio?.channelData[0]?.length;
+  return audio && sampleCount ? sampleCount / audio.sampleRate : null;
+}
+
+/** The tasks without a row, or whose file is no longer in the media store, in course order. */
+async function listPendingTasks({ database, mediaStore }: ImportContext): Promise<ImportTask[]> {
+  const rows = await database.select().from(recordings);
+  const storedKeys = new Set(
+    rows
+      .filter((row) => existsSync(mediaStore.getPublicFilePath(row.fileName)))
+      .map((row) => row.key),
+  );
+  const tasks = planImport(await database.select().from(words).orderBy(words.courseOrder));
+  return tasks.filter((task) => !storedKeys.has(task.key));
+}
+
+/** Stores the first usable file of `sourcePaths` unchanged. Returns false when there is none. */
+async function importRecording(
+  { database, mediaStore }: ImportContext,
+  source: VoiceSource,
+  { key, sourcePaths }: ImportTask,
+): Promise<boolean> {
+  for (const sourcePath of sourcePaths) {
+    const content = await source.readFile(sourcePath);
+    const durationSec = content && (await measureDurationSec(content));
+    if (!content || !durationSec) continue;
+
+    const fileName = await mediaStore.savePublicFile(content, path.extname(sourcePath).slice(1));
+    const row = { key, fileName, durationSec, byteCount: content.byteLength, sourcePath };
+    await database
+      .insert(recordings)
+      .values(row)
+      // The school's own recordings have no source path, and are never replaced.
+      .onConflictDoUpdate({
+        target: recordings.key,
+        set: row,
+        setWhere: isNotNull(recordings.sourcePath),
+      });
+    return true;
+  }
+  return false;
+}
+
+/** Each recording is committed separately, so an interrupted import resumes where it stopped. */
+export async function importVoices(
+  context: ImportContext,
+  source: VoiceSource,
+  { signal, onProgress }: ImportOptions = {},
+): Promise<ImportResult> {
+  const tasks = await listPendingTasks(context);
+  let doneCount = 0;
+  const outcomes = await pMap(
+    tasks,
+    async (task) => {
+      const isImported = await importRecording(context, source, task);
+      doneCount += 1;
+      onProgress?.(doneCount, tasks.length);
+      return isImported;
+    },
+    { concurrency: CONCURRENCY, signal },
+  );
+  const importedCount = outcomes.filter(Boolean).length;
+  return { importedCount, missingCount: tasks.length - importedCount };
+}

@@ -1,0 +1,58 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
+import { test as baseTest, expect } from "@playwright/test";
+import { Pool } from "pg";
+import {
+  signUpLearner,
+  storeTokens,
+  type BrowserLearner,
+  type LearnerOptions,
+} from "./support/learners";
+import { MailboxClient } from "./support/mailbox";
+import { getServerInfo } from "./support/serverInfo";
+
+interface TestFixtures {
+  mailbox: MailboxClient;
+  /** Creates an onboarded learner without touching the page. */
+  createLearner: (options?: LearnerOptions) => Promise<BrowserLearner>;
+  /** Creates an onboarded learner and signs the page in. Follow it with `page.goto`. */
+  signIn: (options?: LearnerOptions) => Promise<BrowserLearner>;
+}
+
+interface WorkerFixtures {
+  /** The server's database, which all tests of a run share. */
+  database: Pool;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  baseURL: ({}, provide) => provide(`http://127.0.0.1:${getServerInfo().apiPort}`),
+
+  page: async ({ page }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    page.on("pageerror", (error) => uncaughtErrors.push(error));
+    await provide(page);
+    expect(uncaughtErrors, "uncaught errors in the page").toEqual([]);
+  },
+
+  database: [
+    async ({}, provide) => {
+      const pool = new Pool({ connectionString: getServerInfo().databaseUrl, max: 1 });
+      await provide(pool);
+      await pool.end();
+    },
+    { scope: "worker" },
+  ],
+
+  mailbox: ({}, provide) => provide(new MailboxClient(getServerInfo().mailboxUrl)),
+
+  createLearner: ({ request, mailbox, database }, provide) =>
+    provide((options) => signUpLearner({ request, mailbox, database }, options)),
+
+  signIn: ({ page, createLearner }, provide) =>
+    provide(async (options) => {
+      const learner = await createLearner(options);
+      await storeTokens(page, learner.tokens);
+      return learner;
+    }),
+});
+
+export { expect };
