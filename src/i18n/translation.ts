@@ -1,8 +1,11 @@
 import { audio } from "./es/audio";
 import { common } from "./es/common";
+import { course } from "./es/course";
 import { dictionary } from "./es/dictionary";
+import { games } from "./es/games";
 import { handwriting } from "./es/handwriting";
 import { home } from "./es/home";
+import { lesson } from "./es/lesson";
 import { onboarding } from "./es/onboarding";
 import { profile } from "./es/profile";
 import { sync } from "./es/sync";
@@ -12,9 +15,12 @@ import { welcome } from "./es/welcome";
 export const translation = {
   audio,
   common,
+  course,
   dictionary,
+  games,
   handwriting,
   home,
+  lesson,
   onboarding,
   profile,
   sync,

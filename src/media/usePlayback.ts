@@ -19,6 +19,7 @@ export interface Playback {
   plan: PlaybackPlan | null;
   play: (rate?: number) => void;
   isPlaying: boolean;
+  hasFailed: boolean;
   activeSyllableIndex: number | null;
 }
 
@@ -38,19 +39,15 @@ async function playPlan(
     const clip = clips[clipIndex];
     if (clip) onSyllable(findActiveSyllableIndex(clip, timeSec));
   };
-  try {
-    const segments = await Promise.all(
-      clips.map((clip, index) => resolveSegment(clip, index === clips.length - 1)),
-    );
-    await playSegments(segments, { signal, rate, onProgress });
-  } catch (error) {
-    console.warn("Audio playback failed", error);
-    showNotice(i18n.t("audio.failed"), "danger");
-  }
+  const segments = await Promise.all(
+    clips.map((clip, index) => resolveSegment(clip, index === clips.length - 1)),
+  );
+  await playSegments(segments, { signal, rate, onProgress });
 }
 
 export function usePlayback(plan: PlaybackPlan | null): Playback {
   const [activeSyllableIndex, setActiveSyllableIndex] = useState<number | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
   const controllerRef = useRef<AbortController>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -59,10 +56,17 @@ export function usePlayback(plan: PlaybackPlan | null): Playback {
     if (!plan) return;
     const controller = beginPlayback();
     controllerRef.current = controller;
-    void playPlan(plan, rate, controller.signal, setActiveSyllableIndex).then(() => {
-      if (controllerRef.current === controller) setActiveSyllableIndex(null);
-    });
+    setHasFailed(false);
+    playPlan(plan, rate, controller.signal, setActiveSyllableIndex)
+      .catch((error: unknown) => {
+        console.warn("Audio playback failed", error);
+        showNotice(i18n.t("audio.failed"), "danger");
+        setHasFailed(true);
+      })
+      .finally(() => {
+        if (controllerRef.current === controller) setActiveSyllableIndex(null);
+      });
   };
 
-  return { plan, play, isPlaying: activeSyllableIndex !== null, activeSyllableIndex };
+  return { plan, play, hasFailed, isPlaying: activeSyllableIndex !== null, activeSyllableIndex };
 }

@@ -5,8 +5,17 @@ import { Button } from "@/src/components/kit/Button";
 import { Column, Row } from "@/src/components/kit/Layout";
 import { SLOW_PLAYBACK_RATE, type Playback } from "@/src/media/usePlayback";
 
+interface PlaybackControlsProps {
+  playback: Playback;
+  /** False in an open question, where the notes would hint at the answer. */
+  showsNotes?: boolean;
+}
+
 /** Replay and 0.75×, with a note when what plays is not a whole native word. */
-export function PlaybackControls({ playback }: { playback: Playback }): ReactNode {
+export function PlaybackControls({
+  playback,
+  showsNotes = true,
+}: PlaybackControlsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="small">
@@ -27,12 +36,12 @@ export function PlaybackControls({ playback }: { playback: Playback }): ReactNod
           grows
         />
       </Row>
-      {playback.plan?.isSyllableBySyllable && (
+      {showsNotes && playback.plan?.isSyllableBySyllable && (
         <AppText variant="caption" isCentered>
           {t("audio.syllableBySyllable")}
         </AppText>
       )}
-      {playback.plan?.omitsErhua && (
+      {showsNotes && playback.plan?.omitsErhua && (
         <AppText variant="small" isCentered>
           {t("audio.erhuaNote")}
         </AppText>

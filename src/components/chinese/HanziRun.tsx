@@ -23,10 +23,12 @@ export function HanziRun({ token, canLookUp, style }: HanziRunProps): ReactNode 
     color: colors.heading,
   };
 
+  const { wordId, ...forms } = token;
+  // `navigate` swaps the word of an open sheet, where `push` would stack a second sheet on it.
   const openDictionary = (characterIndex: number): void =>
-    router.push({
+    router.navigate({
       pathname: "/dictionary",
-      params: { ...token, wordId: token.wordId ?? "", characterIndex },
+      params: { ...(wordId ? { wordId } : forms), characterIndex },
     });
 
   return (

@@ -13,6 +13,7 @@ interface SentencePanelProps {
   /** Shown above the sentence, such as its speaker. */
   heading?: ReactNode;
   showsTranslation?: boolean;
+  canLookUp?: boolean;
 }
 
 /** A playable sentence with its translation. It needs a `RecordingsContext` above it to sound. */
@@ -20,6 +21,7 @@ export function SentencePanel({
   sentence,
   heading,
   showsTranslation = true,
+  canLookUp,
 }: SentencePanelProps): ReactNode {
   const { t } = useTranslation();
   const speech = useNativeSpeech(sentence.tokens, sentence.id);
@@ -28,7 +30,11 @@ export function SentencePanel({
       {heading}
       <Row align="flex-start">
         <Column gap="tight" grows>
-          <ChineseText tokens={sentence.tokens} activeSyllableIndex={speech.activeSyllableIndex} />
+          <ChineseText
+            tokens={sentence.tokens}
+            canLookUp={canLookUp}
+            activeSyllableIndex={speech.activeSyllableIndex}
+          />
           {showsTranslation && sentence.spanish !== "" && <AppText>{sentence.spanish}</AppText>}
         </Column>
         {speech.plan && (

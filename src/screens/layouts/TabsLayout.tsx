@@ -31,6 +31,7 @@ export function TabsLayout(): ReactNode {
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tabs.Screen name="index" options={buildTabOptions(t("common.tabs.home"), "home")} />
+      <Tabs.Screen name="course" options={buildTabOptions(t("common.tabs.course"), "book")} />
       <Tabs.Screen name="profile" options={buildTabOptions(t("common.tabs.profile"), "person")} />
     </Tabs>
   );

@@ -1,0 +1,109 @@
+import type { Answer, GameItem } from "@tonada/core/contract/game";
+import type { LessonBundle } from "@tonada/core/contract/lesson";
+import {
+  answerItem,
+  completeTask,
+  listRunTasks,
+  type LessonRun,
+} from "@tonada/core/rules/lessonRun";
+import { XP_AMOUNTS } from "@tonada/core/rules/xp";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { GradedItem } from "@/src/components/games/GradedItem";
+import { showNotice } from "@/src/components/kit/Notice";
+import { ProgressBar } from "@/src/components/kit/ProgressBar";
+import { ScreenFrame } from "@/src/components/kit/Screen";
+import { TopBar } from "@/src/components/kit/TopBar";
+import { RecordingsContext } from "@/src/media/useNativeSpeech";
+import type { FactDraft } from "@tonada/core/contract/fact";
+import { LessonBundleContext } from "./LessonBundleContext";
+import { ReadingReference } from "./ReadingStep";
+import { TeachingStepView, type StepOutcome } from "./TeachingStepView";
+
+interface LessonPlayerProps {
+  bundle: LessonBundle;
+  initialRun: LessonRun;
+  /** Called after every task, before its result shows. The player itself stores nothing. */
+  onProgress?: (run: LessonRun, fact?: FactDraft) => Promise<void>;
+  onExit?: () => void;
+  renderSummary: (run: LessonRun) => ReactNode;
+}
+
+export function LessonPlayer({
+  bundle,
+  initialRun,
+  onProgress,
+  onExit,
+  renderSummary,
+}: LessonPlayerProps): ReactNode {
+  const { t } = useTranslation();
+  const { lesson, games, recordings } = bundle;
+  const [run, setRun] = useState(initialRun);
+  // It trails `run.taskIndex` while an answered item still shows its verdict.
+  const [visibleTaskIndex, setVisibleTaskIndex] = useState(initialRun.taskIndex);
+  const tasks = listRunTasks({ steps: lesson.steps, games }, run);
+  const task = tasks[visibleTaskIndex];
+
+  const submitAnswer = async (item: GameItem, answer: Answer): Promise<void> => {
+    const nextRun = answerItem(run, item, answer);
+    await onProgress?.(nextRun, {
+      type: "gameAnswered",
+      runId: run.id,
+      lessonId: lesson.id,
+      lessonVersion: lesson.version,
+      itemId: item.id,
+      answer,
+    });
+    setRun(nextRun);
+  };
+
+  const finishStep = async ({ results, fact }: StepOutcome = {}): Promise<void> => {
+    const nextRun = completeTask(run, results);
+    await onProgress?.(nextRun, fact);
+    setRun(nextRun);
+    setVisibleTaskIndex(nextRun.taskIndex);
+  };
+
+  const renderTask = (): ReactNode => {
+    if (!task) return renderSummary(run);
+    if (task.kind !== "item") {
+      return (
+        <TeachingStepView
+          key={visibleTaskIndex}
+          step={task}
+          onDone={(outcome) =>
+            finishStep(outcome).catch(() => showNotice(t("lesson.saveFailed"), "danger"))
+          }
+        />
+      );
+    }
+    return (
+      <GradedItem
+        key={visibleTaskIndex}
+        item={task.item}
+        xp={XP_AMOUNTS.game}
+        isRetry={task.isRetry}
+        onAnswer={(answer) => submitAnswer(task.item, answer)}
+        onDone={() => setVisibleTaskIndex(run.taskIndex)}
+      >
+        {task.reading && <ReadingReference step={task.reading} />}
+      </GradedItem>
+    );
+  };
+
+  const header = (
+    <TopBar exit="close" onExit={onExit}>
+      <ProgressBar
+        fraction={run.taskIndex / tasks.length}
+        accessibilityLabel={t("lesson.progress")}
+      />
+    </TopBar>
+  );
+  return (
+    <LessonBundleContext value={bundle}>
+      <RecordingsContext value={recordings}>
+        <ScreenFrame header={header}>{renderTask()}</ScreenFrame>
+      </RecordingsContext>
+    </LessonBundleContext>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LessonBundle } from "@tonada/core/contract/lesson";
+import type { LessonRun } from "@tonada/core/rules/lessonRun";
+import { useEffect, useState, type ReactNode } from "react";
+import { useAccount } from "@/src/api/account";
+import { loadLessonRun, saveLessonRun } from "@/src/lessons/savedRuns";
+import { useLearnerState } from "@/src/sync/useLearnerState";
+import { LessonPlayer } from "./LessonPlayer";
+import { LessonSummary } from "./LessonSummary";
+
+interface RecordedLessonProps {
+  bundle: LessonBundle;
+  onRepeat: () => void;
+}
+
+/** One run of a lesson that resumes where it was left and records the learner's work. */
+export function RecordedLesson({ bundle, onRepeat }: RecordedLessonProps): ReactNode {
+  const { id: lessonId, version } = bundle.lesson;
+  const userId = useAccount().user.id;
+  const { progress } = useLearnerState();
+  const [wasDoneBefore] = useState(() =>
+    progress.some((entry) => entry.lessonId === lessonId && entry.status === "done"),
+  );
+  const [initialRun, setInitialRun] = useState<LessonRun>();
+
+  useEffect(() => {
+    void loadLessonRun(userId, lessonId, version).then(setInitialRun);
+  }, [userId, lessonId, version]);
+
+  if (!initialRun) return null;
+  return (
+    <LessonPlayer
+      bundle={bundle}
+      initialRun={initialRun}
+      onProgress={(run, fact) => saveLessonRun(userId, bundle, run, fact)}
+      renderSummary={(run) => (
+        <LessonSummary run={run} wasDoneBefore={wasDoneBefore} onRepeat={onRepeat} />
+      )}
+    />
+  );
+}

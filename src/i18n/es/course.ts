@@ -1,0 +1,23 @@
+export const course = {
+  progressTitle: "Tu avance en HSK {{levelId}}",
+  doneLessons: "{{doneCount}} de {{lessonCount}} lecciones",
+  currentLesson: "Siguiente lección",
+  lessonNumber: "Lección {{order}} · {{skill}}",
+  start: "Empezar la lección",
+  resume: "Continuar la lección",
+  open: "Ver el curso",
+  unit: "Unidad {{unitNumber}}",
+  levelPrefix: "HSK",
+  levelLabel: "HSK {{levelId}}: {{title}}",
+  lockedLevelLabel: "HSK {{levelId}}: {{title}}. Necesita Premium",
+  emptyLevel: "Este nivel todavía no tiene lecciones. Mientras tanto, abre otro.",
+  levelDoneTitle: "¡Terminaste las lecciones de HSK {{levelId}}!",
+  levelDoneMessage: "En Curso puedes repetir cualquiera o pasar al nivel siguiente.",
+  lessonLabel: "Lección {{order}}: {{title}}. {{status}}",
+  statuses: {
+    locked: "Bloqueada",
+    available: "Disponible",
+    in_progress: "Empezada",
+    done: "Completada",
+  },
+} as const;
