@@ -7,6 +7,7 @@ import { handwriting } from "./es/handwriting";
 import { home } from "./es/home";
 import { lesson } from "./es/lesson";
 import { onboarding } from "./es/onboarding";
+import { phonetics } from "./es/phonetics";
 import { profile } from "./es/profile";
 import { sync } from "./es/sync";
 import { pronunciation } from "./es/pronunciation";
@@ -22,6 +23,7 @@ export const translation = {
   home,
   lesson,
   onboarding,
+  phonetics,
   profile,
   sync,
   pronunciation,

@@ -2,6 +2,7 @@ import { formatPinyinSyllable, getPinyinSeparator } from "@tonada/core/chinese/p
 import { NEUTRAL_TONE, parseSyllables, type Syllable } from "@tonada/core/chinese/syllable";
 import { formatZhuyinSyllable } from "@tonada/core/chinese/zhuyin";
 import type { Token } from "@tonada/core/contract/text";
+import { router } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, Text, type TextStyle } from "react-native";
 import { FONT_FACES } from "@/constants/latinFonts";
@@ -18,9 +19,14 @@ interface ReadingRunProps {
   style?: TextStyle;
 }
 
-/** One word's pinyin or zhuyin, coloured by tone. */
+function openPhonetics({ base, tone }: Syllable): void {
+  router.push({ pathname: "/phonetics/[syllable]", params: { syllable: base, tone } });
+}
+
+/** One word's pinyin or zhuyin, coloured by tone. Each syllable opens Phonetics. */
 export function ReadingRun({
   token,
+  canLookUp,
   hidesTones,
   activeSyllableIndex,
   style,
@@ -45,6 +51,8 @@ export function ReadingRun({
               ? getPinyinSeparator(syllable, index, token.simplified)
               : index > 0 && " "}
             <Text
+              role={canLookUp ? "link" : undefined}
+              onPress={canLookUp ? () => openPhonetics(syllable) : undefined}
               testID={isActive ? "active-syllable" : undefined}
               style={isActive ? { color: colors.card, backgroundColor: color } : { color }}
             >

@@ -1,0 +1,1 @@
+export { PhoneticsScreen as default } from "@/src/screens/mobile/PhoneticsScreen";

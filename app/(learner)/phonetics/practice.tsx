@@ -1,0 +1,1 @@
+export { TonePracticeScreen as default } from "@/src/screens/mobile/TonePracticeScreen";
