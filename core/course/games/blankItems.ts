@@ -16,6 +16,9 @@ import type { PoolWord, WordPool } from "./wordPool";
 /** Words that fit many gaps without changing the translation. */
 const FILLER_WORDS = new Set(["就", "便", "啊", "呀", "个", "可", "就是"]);
 
+/** Used mostly as prepositions, although the syllabus lists another part of speech first. */
+const COVERBS = new Set(["把", "比", "往", "向", "离"]);
+
 /** The reading that `previous` has before `word`, which differs by word only for 一 and 不. */
 function getReadingBefore(previous: Token | undefined, word: Token): string | undefined {
   return previous && applyWrittenToneChanges([previous, word])[0]?.pinyinNumbered;
@@ -50,9 +53,10 @@ export function buildBlankItem(
   const word = context.pool.findWord(tokens[blankIndex]?.wordId ?? null);
   if (!word || tokens.filter((token) => !isPunctuation(token)).length < 2) return null;
 
+  const partOfSpeech = COVERBS.has(word.simplified) ? "preposición" : word.partOfSpeech;
   const rules = {
     areConflicting: areInterchangeable,
-    isPlausible: (other: PoolWord) => other.partOfSpeech === word.partOfSpeech,
+    isPlausible: (other: PoolWord) => other.partOfSpeech === partOfSpeech,
     isAllowed: createGapFilter(sentence, blankIndex, word, context.pool),
   };
   const distractors = pickDistractors(word, rules, context);

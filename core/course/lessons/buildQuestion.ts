@@ -13,29 +13,30 @@ export interface QuestionSource {
   distractors: RichText[];
 }
 
-const ANSWER_TERM_WEIGHT = 2;
+/** A line must have more than this share of the answer's terms to be quoted. */
+const MIN_ANSWER_COVERAGE = 0.5;
 
-/** The Spanish stems and Chinese words of `text`. */
+/** The Spanish stems and Chinese words of `text`, without the commonest particles. */
 function listTerms(text: RichText): string[] {
-  return text.flatMap((run) =>
-    typeof run === "string"
-      ? listMeaningStems([run])
-      : run.filter((token) => !isPunctuation(token)).map((token) => token.simplified),
-  );
+  return text.flatMap((run) => {
+    if (typeof run === "string") return listMeaningStems([run]);
+    const words = run.filter((token) => !isPunctuation(token)).map((token) => token.simplified);
+    return words.filter((word) => word !== "的" && word !== "了");
+  });
+}
+
+function calculateCoverage(text: RichText, lineTerms: readonly string[]): number {
+  const terms = listTerms(text);
+  return terms.filter((term) => lineTerms.includes(term)).length / Math.max(terms.length, 1);
 }
 
 /** The line that shares most with the question and its answer. Undefined if none stands out. */
 function findSupportingLine(source: QuestionSource, lines: Sentence[]): Sentence | undefined {
-  const termsByLine = lines.map(({ tokens, spanish }) => new Set(listTerms([tokens, spanish])));
-  // A term counts for less the more lines have it.
-  const scoreLine = (text: RichText, lineIndex: number): number =>
-    listTerms(text)
-      .filter((term) => termsByLine[lineIndex]?.has(term))
-      .reduce((sum, term) => sum + 1 / termsByLine.filter((terms) => terms.has(term)).length, 0);
-
-  const candidates = lines.flatMap((line, index) => {
-    const answerScore = scoreLine(source.answer, index) * ANSWER_TERM_WEIGHT;
-    return answerScore > 1 ? { line, score: answerScore + scoreLine(source.question, index) } : [];
+  const candidates = lines.flatMap((line) => {
+    const lineTerms = listTerms([line.tokens, line.spanish]);
+    const answerCoverage = calculateCoverage(source.answer, lineTerms);
+    if (answerCoverage <= MIN_ANSWER_COVERAGE) return [];
+    return { line, score: answerCoverage + calculateCoverage(source.question, lineTerms) };
   });
   const [best, second] = sortBy(candidates, ({ score }) => -score);
   return best?.score === second?.score ? undefined : best?.line;
