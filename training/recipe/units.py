@@ -20,7 +20,7 @@ FINALS = [
     "v", "ve", "van", "vn",
 ]
 # fmt: on
-TONES = [1, 2, 3, 4, 5]
+TONES = ["1", "2", "3", "4", "5"]
 
 SIBILANT_INITIALS = {"z", "c", "s", "zh", "ch", "sh", "r"}
 PALATAL_INITIALS = {"j", "q", "x"}
