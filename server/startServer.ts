@@ -18,17 +18,10 @@ export interface RunningServer {
 
 async function loadAndLogCourse({ context, log }: FastifyInstance): Promise<void> {
   const { database, settings, clock } = context;
-  const { problems, ...result } = await loadCourse(
-    database,
-    settings.COURSE_DIRECTORY,
-    clock.now(),
-  );
+  const result = await loadCourse(database, settings.COURSE_DIRECTORY, clock.now());
   log.info(result, "Course loaded");
-  if (problems.length === 0) return;
-  log.warn(
-    { problemCount: problems.length },
-    "The course has problems; run `npm run course:check`",
-  );
+  if (result.problemCount > 0)
+    log.warn(result, "The course has problems; run `npm run course:check`");
 }
 
 function scheduleCleanup({ context, log }: FastifyInstance): NodeJS.Timeout {

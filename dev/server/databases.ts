@@ -11,7 +11,7 @@ function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 /** Runs a statement about the database of `databaseUrl` from the server's maintenance database. */
-async function runMaintenanceStatement(
+export async function runMaintenanceStatement(
   databaseUrl: string,
   buildStatement: (quotedName: string) => string,
 ): Promise<void> {

@@ -27,9 +27,10 @@ const sourceColumns = {
   editedAt: timestamp({ withTimezone: true }),
 };
 
-/** At most one row: the fingerprint of the last course that loaded without problems. */
+/** At most one row: the latest load of the course files. */
 export const courseLoads = pgTable("course_loads", {
   fingerprint: text().primaryKey(),
+  problemCount: integer().notNull(),
   loadedAt: timestamp({ withTimezone: true }).notNull(),
 });
 

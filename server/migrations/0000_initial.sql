@@ -14,6 +14,7 @@ CREATE TABLE "sign_in_codes" (
 --> statement-breakpoint
 CREATE TABLE "course_loads" (
 	"fingerprint" text PRIMARY KEY NOT NULL,
+	"problem_count" integer NOT NULL,
 	"loaded_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint

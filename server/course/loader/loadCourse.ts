@@ -1,14 +1,13 @@
-import type { CourseProblem } from "@tonada/core/course/compiledCourse";
 import type { Queryable } from "../../database/database";
 import { courseLoads } from "../tables";
 import { fingerprintCourse } from "./fingerprintCourse";
 import { lockCourse, storeCourse } from "./storeCourse";
 
 export interface CourseLoadResult {
-  /** True when neither the course files nor the compiler changed since the last clean load. */
+  /** True when neither the course files nor the compiler changed since the last load. */
   isSkipped: boolean;
   newVersionCount: number;
-  problems: CourseProblem[];
+  problemCount: number;
 }
 
 /** Loads `courseDirectory` in one transaction, so learners see the old course or the new one. */
@@ -22,7 +21,7 @@ export async function loadCourse(
     await lockCourse(transaction);
     const [lastLoad] = await transaction.select().from(courseLoads);
     if (lastLoad?.fingerprint === fingerprint) {
-      return { isSkipped: true, newVersionCount: 0, problems: [] };
+      return { isSkipped: true, newVersionCount: 0, problemCount: lastLoad.problemCount };
     }
 
     // Imported here so that a skipped load never holds the compiler's dictionaries in memory.
@@ -30,11 +29,9 @@ export async function loadCourse(
     const course = await readCourse(courseDirectory);
     const newVersionCount = await storeCourse(transaction, course, now);
 
+    const problemCount = course.problems.length;
     await transaction.delete(courseLoads);
-    // A course with problems is compiled again at each start, so they are reported until fixed.
-    if (course.problems.length === 0) {
-      await transaction.insert(courseLoads).values({ fingerprint, loadedAt: now });
-    }
-    return { isSkipped: false, newVersionCount, problems: course.problems };
+    await transaction.insert(courseLoads).values({ fingerprint, problemCount, loadedAt: now });
+    return { isSkipped: false, newVersionCount, problemCount };
   });
 }

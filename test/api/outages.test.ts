@@ -1,0 +1,100 @@
+import { requestCodeEndpoint } from "@tonada/core/contract/auth";
+import { getHealthEndpoint } from "@tonada/core/contract/service";
+import { getAccountEndpoint } from "@tonada/core/contract/user";
+import { isDatabaseUnavailable } from "@tonada/server/database/errors";
+import { migrateDatabase } from "@tonada/server/database/migrateDatabase";
+import { createSmtpMailer } from "@tonada/server/mail/mailer";
+import { sql } from "drizzle-orm";
+import { rm, writeFile } from "node:fs/promises";
+import { afterAll, expect, it, onTestFinished } from "vitest";
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+  runMaintenanceStatement,
+} from "../../dev/server/databases";
+import { startMailbox } from "../../dev/server/mailbox";
+import { createLearner } from "../support/learners";
+import { startTestServer } from "../support/testServer";
+
+const server = await startTestServer({ environment: { RATE_LIMIT_FACTOR: "1" } });
+afterAll(() => server.close());
+const { context, database, visitor } = server;
+const { DATABASE_URL } = context.settings;
+
+function allowConnections(isAllowed: boolean) {
+  return runMaintenanceStatement(
+    DATABASE_URL,
+    (name) => `alter database ${name} allow_connections ${isAllowed}`,
+  );
+}
+
+/** Only those of this test's own database. */
+function terminateConnections() {
+  const name = new URL(DATABASE_URL).pathname.slice(1);
+  return runMaintenanceStatement(
+    DATABASE_URL,
+    () => `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+  );
+}
+
+it("returns 503 while the database is unreachable, then recovers", async () => {
+  const learner = await createLearner(server);
+  const getStatuses = async () => [
+    (await learner.request(getAccountEndpoint)).statusCode,
+    (await visitor.request(getHealthEndpoint)).statusCode,
+  ];
+  await allowConnections(false);
+  await terminateConnections();
+  const outageStatuses = await getStatuses();
+  await allowConnections(true);
+  expect(outageStatuses).toEqual([503, 503]);
+  expect(await getStatuses()).toEqual([200, 200]);
+});
+
+it("reports a connection lost inside a transaction as an outage", async () => {
+  const result = database.transaction(async (transaction) => {
+    await terminateConnections();
+    await transaction.execute(sql`select 1`);
+  });
+  await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
+});
+
+it("frees the pool slot of a lost connection that is never released", async () => {
+  await database.$client.connect();
+  await terminateConnections();
+  await expect.poll(() => database.$client.totalCount, { timeout: 10_000 }).toBe(0);
+});
+
+it("returns 503 while the mail server is down, without using up the rate limit", async () => {
+  const requestCode = () =>
+    visitor.request(requestCodeEndpoint, { body: { email: "ana@tonada.test" } });
+  const stoppedMailbox = await startMailbox(0);
+  await stoppedMailbox.close();
+  context.mailer = createSmtpMailer(stoppedMailbox.smtpUrl, "hola@tonada.test");
+  for (let attempt = 0; attempt < 6; attempt += 1) {
+    const response = await requestCode();
+    expect([response.statusCode, response.json().code]).toEqual([503, "mail_unavailable"]);
+  }
+
+  const mailbox = await startMailbox(0);
+  onTestFinished(mailbox.close);
+  context.mailer = createSmtpMailer(mailbox.smtpUrl, "hola@tonada.test");
+  expect((await requestCode()).statusCode).toBe(204);
+});
+
+it("throws a 503 while the media directory is unwritable, then recovers", async () => {
+  const { mediaStore } = context;
+  const saveFile = () => mediaStore.savePublicFile(Buffer.from("voz"), "mp3");
+  // A file in the directory's place blocks root too, which permissions do not.
+  await writeFile(mediaStore.publicDirectory, "");
+  await expect(saveFile()).rejects.toMatchObject({ statusCode: 503, code: "storage_unavailable" });
+  await rm(mediaStore.publicDirectory);
+  await expect(saveFile()).resolves.toMatch(/\.mp3$/);
+});
+
+it("migrates an empty database from three processes at once", async () => {
+  const databaseUrl = await createTemporaryDatabase();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  const results = await Promise.allSettled([1, 2, 3].map(() => migrateDatabase(databaseUrl)));
+  expect(results.filter(({ status }) => status === "rejected")).toEqual([]);
+});
