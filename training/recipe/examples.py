@@ -51,7 +51,7 @@ def draw_voice(random: Generator, utterance: Utterance) -> Voice:
     if random.random() < 0.4:
         return draw_resampled_voice(random)
     if is_citation_form(utterance):
-        duration_range = (0.45, 1.4)
+        duration_range = (0.4, 1.4)
     else:
         duration_range = (1.2, 2.6) if random.random() < 0.35 else (0.75, 1.25)
     return draw_psola_voice(random, utterance, draw_log_uniform(random, *duration_range))
@@ -89,7 +89,7 @@ class ExampleGenerator:
         if random.random() < 0.2:
             return render_span(random, span, draw_resampled_voice(random))
         start, _, end = utterance.boundaries[index]
-        duration_ratio = min(4, draw_log_uniform(random, 22, 85) / (end - start))
+        duration_ratio = min(4, draw_log_uniform(random, 18, 85) / (end - start))
         voice = draw_psola_voice(random, utterance, duration_ratio)
         return render_with_random_tone(random, span, voice)
 
