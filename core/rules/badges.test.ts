@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import type { UserBadge } from "../contract/reward";
 import type { LearnerState } from "../contract/sync";
-import { findNewRewards, listEarnedBadges } from "./badges";
+import { listNewRewards, listEarnedBadges } from "./badges";
 import { EMPTY_LEARNER_STATE } from "./learnerState";
 
 const streakBadge: UserBadge = { code: "streak3", earnedAt: "2026-03-03T10:00:00.000Z" };
@@ -17,19 +17,19 @@ describe("listEarnedBadges", () => {
   });
 });
 
-describe("findNewRewards", () => {
+describe("listNewRewards", () => {
   const state: LearnerState = { ...EMPTY_LEARNER_STATE, rank: "brote", badges: [streakBadge] };
 
   it("finds nothing for a new learner", () => {
-    expect(findNewRewards(EMPTY_LEARNER_STATE)).toEqual({ rank: null, badgeCodes: [] });
+    expect(listNewRewards(EMPTY_LEARNER_STATE)).toEqual([]);
   });
 
   it("finds a new rank and badge", () => {
-    expect(findNewRewards(state)).toEqual({ rank: "brote", badgeCodes: ["streak3"] });
+    expect(listNewRewards(state)).toEqual(["brote", "streak3"]);
   });
 
   it("omits what was celebrated", () => {
     const celebratedState: LearnerState = { ...state, celebratedRewards: ["brote", "streak3"] };
-    expect(findNewRewards(celebratedState)).toEqual({ rank: null, badgeCodes: [] });
+    expect(listNewRewards(celebratedState)).toEqual([]);
   });
 });

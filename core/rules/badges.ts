@@ -1,6 +1,5 @@
-import { badgeCodeSchema, type BadgeCode, type UserBadge } from "../contract/reward";
+import { badgeCodeSchema, type BadgeCode, type Reward, type UserBadge } from "../contract/reward";
 import type { LearnerState, Totals } from "../contract/sync";
-import type { Rank } from "../contract/user";
 import { getRank } from "./xp";
 
 export type BadgeMetric = keyof Totals | "longestStreakDays";
@@ -58,22 +57,13 @@ export function listEarnedBadges(
     );
 }
 
-export interface NewRewards {
-  rank: Rank | null;
-  badgeCodes: BadgeCode[];
+/** The rank and badges that have not been celebrated yet. The starting rank never is. */
+export function listNewRewards({ rank, badges, celebratedRewards }: LearnerState): Reward[] {
+  return [rank, ...badges.map(({ code }) => code)].filter(
+    (reward) => reward !== getRank(0) && !celebratedRewards.includes(reward),
+  );
 }
 
-/** What has not been celebrated yet. The starting rank never is. */
-export function findNewRewards({ rank, badges, celebratedRewards }: LearnerState): NewRewards {
-  return {
-    rank: rank === getRank(0) || celebratedRewards.includes(rank) ? null : rank,
-    badgeCodes: badges.map(({ code }) => code).filter((code) => !celebratedRewards.includes(code)),
-  };
-}
-
-export function mergeCelebratedRewards(
-  previous: LearnerState["celebratedRewards"],
-  added: LearnerState["celebratedRewards"],
-): LearnerState["celebratedRewards"] {
+export function mergeCelebratedRewards(previous: Reward[], added: Reward[]): Reward[] {
   return [...new Set([...previous, ...added])].sort();
 }

@@ -27,6 +27,8 @@ const IMAGES = [
     width: 1024,
     body: `<g transform="translate(18 18) scale(0.64)">${MARK}</g>`,
   },
+  // Android draws a notification icon from its alpha channel alone.
+  { fileName: "notification-icon.png", width: 96, body: MARK },
   { fileName: "splash.png", width: 512, body: drawOnNavy(50) },
   { fileName: "favicon.png", width: 96, body: drawOnNavy(24) },
 ];

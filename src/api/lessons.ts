@@ -8,6 +8,7 @@ import {
 import { listLevelsEndpoint } from "@tonada/core/contract/level";
 import { callEndpoint } from "./client";
 import { queryClient } from "./queryClient";
+import { callDownloadableEndpoint } from "./storedResponses";
 
 export const levelsQuery = queryOptions({
   queryKey: ["levels"],
@@ -24,7 +25,7 @@ export function getLessonListQuery(levelId: number): UseQueryOptions<LessonSumma
 export function getLessonQuery(id: string): UseQueryOptions<LessonBundle> {
   return {
     queryKey: ["lesson", id],
-    queryFn: () => callEndpoint(getLessonEndpoint, { params: { id } }),
+    queryFn: () => callDownloadableEndpoint(getLessonEndpoint, { params: { id } }),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { getDictionaryEntryEndpoint, type DictionaryEntry } from "@tonada/core/contract/word";
-import { callEndpoint } from "./client";
 import { listLoadedLessons } from "./lessons";
+import { callDownloadableEndpoint } from "./storedResponses";
 
 const MAX_LESSON_EXAMPLE_COUNT = 3;
 
@@ -20,7 +20,7 @@ function findEntryInLoadedLessons(wordId: string): DictionaryEntry | undefined {
 export function getDictionaryEntryQuery(wordId: string): UseQueryOptions<DictionaryEntry> {
   return {
     queryKey: ["word", wordId],
-    queryFn: () => callEndpoint(getDictionaryEntryEndpoint, { params: { id: wordId } }),
+    queryFn: () => callDownloadableEndpoint(getDictionaryEntryEndpoint, { params: { id: wordId } }),
     // The open lesson already holds the word, so its card opens at once, also offline.
     initialData: () => findEntryInLoadedLessons(wordId),
     initialDataUpdatedAt: 0,

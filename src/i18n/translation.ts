@@ -1,14 +1,20 @@
 import { audio } from "./es/audio";
 import { common } from "./es/common";
 import { course } from "./es/course";
+import { credits } from "./es/credits";
 import { dictionary } from "./es/dictionary";
+import { downloads } from "./es/downloads";
 import { games } from "./es/games";
 import { handwriting } from "./es/handwriting";
 import { home } from "./es/home";
+import { leaderboard } from "./es/leaderboard";
 import { lesson } from "./es/lesson";
 import { onboarding } from "./es/onboarding";
 import { phonetics } from "./es/phonetics";
 import { profile } from "./es/profile";
+import { reminders } from "./es/reminders";
+import { review } from "./es/review";
+import { rewards } from "./es/rewards";
 import { sync } from "./es/sync";
 import { pronunciation } from "./es/pronunciation";
 import { welcome } from "./es/welcome";
@@ -17,15 +23,21 @@ export const translation = {
   audio,
   common,
   course,
+  credits,
   dictionary,
+  downloads,
   games,
   handwriting,
   home,
+  leaderboard,
   lesson,
   onboarding,
   phonetics,
   profile,
-  sync,
   pronunciation,
+  reminders,
+  review,
+  rewards,
+  sync,
   welcome,
 };

@@ -50,3 +50,8 @@ export async function saveLessonRun(
   );
   await runStore.removeItem(key);
 }
+
+export async function removeLessonRuns(userId: string): Promise<void> {
+  const keys = (await runStore.listKeys()).filter((key) => key.startsWith(userId));
+  await Promise.all(keys.map(runStore.removeItem));
+}

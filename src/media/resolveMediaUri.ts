@@ -1,6 +1,7 @@
 import { getAbsoluteUrl } from "@/src/api/client";
+import { findStoredMediaUri } from "@/src/downloads/mediaStore";
 
 /** The URI from which a player reads the media at the API path `url`. */
 export async function resolveMediaUri(url: string): Promise<string> {
-  return getAbsoluteUrl(url);
+  return (await findStoredMediaUri(url)) ?? getAbsoluteUrl(url);
 }

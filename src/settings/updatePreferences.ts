@@ -1,7 +1,5 @@
 import type { Preferences } from "@tonada/core/contract/user";
-import { showNotice } from "@/src/components/kit/Notice";
-import { i18n } from "@/src/i18n/i18n";
-import { recordFact } from "@/src/sync/recordFact";
+import { recordFact, showStorageFailure } from "@/src/sync/recordFact";
 import { useSyncStore } from "@/src/sync/syncSession";
 import { usePreferences } from "./preferences";
 
@@ -9,7 +7,5 @@ import { usePreferences } from "./preferences";
 export function updatePreferences(preferences: Partial<Preferences>): void {
   usePreferences.setState(preferences);
   if (useSyncStore.getState().session === null) return;
-  recordFact({ type: "preferenceSet", preferences }).catch(() =>
-    showNotice(i18n.t("sync.storageFailed"), "danger"),
-  );
+  recordFact({ type: "preferenceSet", preferences }).catch(showStorageFailure);
 }

@@ -3,6 +3,8 @@ import type { LessonBundle } from "@tonada/core/contract/lesson";
 import { gradeFact, type PendingFact } from "@tonada/core/rules/pendingFacts";
 import { v7 as createTimeOrderedId } from "uuid";
 import { getDeviceTimeZone } from "@/src/clock/deviceTimeZone";
+import { showNotice } from "@/src/components/kit/Notice";
+import { i18n } from "@/src/i18n/i18n";
 import { useSyncStore } from "./syncSession";
 
 export function createFact(draft: FactDraft): Fact {
@@ -28,4 +30,8 @@ export function recordFact(
   const fact = createFact(draft);
   const outcome = bundle ? gradeFact(fact, { ...bundle.lesson, games: bundle.games }) : {};
   return enqueueFact({ fact, outcome });
+}
+
+export function showStorageFailure(): void {
+  showNotice(i18n.t("sync.storageFailed"), "danger");
 }

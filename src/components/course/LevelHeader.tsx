@@ -2,6 +2,7 @@ import type { Level } from "@tonada/core/contract/level";
 import { countDoneLessons } from "@tonada/core/rules/lessonOrder";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OpenDownloadsButton } from "@/src/components/downloads/OpenDownloadsButton";
 import { AppText } from "@/src/components/kit/AppText";
 import { Icon } from "@/src/components/kit/Icon";
 import { Column, Row } from "@/src/components/kit/Layout";
@@ -44,6 +45,7 @@ export function LevelHeader({ level, isOpen, isLocked, onPress }: LevelHeaderPro
       {doneCount > 0 && (
         <ProgressBar fraction={doneCount / lessonCount} accessibilityLabel={progressText} />
       )}
+      {isOpen && <OpenDownloadsButton levelId={level.id} />}
     </CardSlice>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OpenDownloadsButton } from "@/src/components/downloads/OpenDownloadsButton";
 import { AppText } from "@/src/components/kit/AppText";
 import { Icon } from "@/src/components/kit/Icon";
 import { Column, Row } from "@/src/components/kit/Layout";
@@ -41,6 +42,7 @@ export function UnitCard({ unit, isOpen, onPress }: UnitCardProps): ReactNode {
           </Row>
         </SinkingPressable>
         {isOpen && unit.entries.map((entry) => <LessonRow key={entry.lesson.id} {...entry} />)}
+        {isOpen && <OpenDownloadsButton levelId={unit.levelId} unitNumber={unit.unitNumber} />}
       </Panel>
     </CardSlice>
   );

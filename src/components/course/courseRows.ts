@@ -10,6 +10,7 @@ export interface LessonEntry {
 export interface CourseUnit {
   /** The id of its first lesson. */
   id: string;
+  levelId: number;
   unitNumber: number;
   title: string;
   entries: LessonEntry[];
@@ -33,6 +34,7 @@ export function groupLessonsByUnit(
     else
       units.push({
         id: lesson.id,
+        levelId: lesson.levelId,
         unitNumber: lesson.unitNumber,
         title: lesson.unitTitle,
         entries: [entry],

@@ -13,8 +13,11 @@ import { Row } from "@/src/components/kit/Layout";
 import { ScreenBody } from "@/src/components/kit/Screen";
 import { StatTile } from "@/src/components/kit/StatTile";
 import { Card } from "@/src/components/kit/Surface";
+import { LessonPositionCard } from "@/src/components/leaderboard/LessonPositionCard";
 import { Mascot } from "@/src/components/mascots/Mascot";
 import { goBack } from "@/src/components/navigation/goBack";
+import { NewRewardsCard } from "@/src/components/rewards/NewRewardsCard";
+import { PendingSyncNotice } from "@/src/components/sync/PendingSyncNotice";
 import { useLessonBundle } from "./LessonBundleContext";
 
 interface LessonSummaryProps {
@@ -69,6 +72,9 @@ export function LessonSummary({ run, wasDoneBefore, onRepeat }: LessonSummaryPro
           <StatTile label={t("lesson.summary.xp")} value={`+${xp}`} />
         </Row>
       </Card>
+      <NewRewardsCard />
+      <LessonPositionCard lesson={lesson} />
+      <PendingSyncNotice />
       {passed && taughtWords.length > 0 && (
         <Card>
           <AppText variant="label">{t("lesson.summary.learned")}</AppText>

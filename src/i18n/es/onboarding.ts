@@ -25,4 +25,8 @@ export const onboarding = {
     title: "¿Cómo quieres ver el chino?",
     subtitle: "Si dudas, déjalo así. Se cambia con un toque en cualquier pantalla.",
   },
+  reminder: {
+    title: "¿A qué hora estudias?",
+    subtitle: "Si lo permites, Mango o Lichi te avisan cuando ese día aún no hayas estudiado.",
+  },
 } as const;

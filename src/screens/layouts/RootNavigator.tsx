@@ -6,6 +6,7 @@ import { clearQueryCache } from "@/src/api/queryClient";
 import { useTokenState } from "@/src/api/tokens";
 import { LoadingCard, QueryView } from "@/src/components/kit/QueryView";
 import { Screen } from "@/src/components/kit/Screen";
+import { useReminderSchedule } from "@/src/reminders/reminders";
 import { useSyncSession } from "@/src/sync/syncSession";
 
 export function RootNavigator(): ReactNode {
@@ -13,6 +14,7 @@ export function RootNavigator(): ReactNode {
   const account = useQuery({ ...accountQuery, enabled: isSignedIn });
   const isOnboarded = Boolean(account.data?.user.displayName);
   const isLearnerStateLoaded = useSyncSession(isSignedIn ? account.data?.user.id : undefined);
+  useReminderSchedule(isLearnerStateLoaded);
 
   // In an effect, so that the screens that read the account are unmounted first.
   useEffect(() => {

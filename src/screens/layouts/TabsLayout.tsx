@@ -32,6 +32,10 @@ export function TabsLayout(): ReactNode {
     >
       <Tabs.Screen name="index" options={buildTabOptions(t("common.tabs.home"), "home")} />
       <Tabs.Screen name="course" options={buildTabOptions(t("common.tabs.course"), "book")} />
+      <Tabs.Screen
+        name="ranking"
+        options={buildTabOptions(t("common.tabs.leaderboard"), "trophy")}
+      />
       <Tabs.Screen name="profile" options={buildTabOptions(t("common.tabs.profile"), "person")} />
     </Tabs>
   );

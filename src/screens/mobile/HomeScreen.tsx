@@ -15,6 +15,9 @@ import { PageHeader } from "@/src/components/kit/PageHeader";
 import { QueryView } from "@/src/components/kit/QueryView";
 import { Screen } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
+import { DueReviewsCard } from "@/src/components/review/DueReviewsCard";
+import { NewRewardsCard } from "@/src/components/rewards/NewRewardsCard";
+import { PendingSyncNotice } from "@/src/components/sync/PendingSyncNotice";
 import { useIsWideLayout } from "@/src/theme/useTheme";
 
 export function HomeScreen(): ReactNode {
@@ -29,6 +32,9 @@ export function HomeScreen(): ReactNode {
       <PageHeader title={t("home.greeting", { name: firstName })} subtitle={t("home.subtitle")} />
       <Column gap="page" style={isWide && styles.columns}>
         <Column gap="page" style={isWide && styles.mainColumn}>
+          <PendingSyncNotice />
+          <NewRewardsCard />
+          <DueReviewsCard />
           <QueryView query={lessonList}>
             {(lessons) => <CurrentLessonCard levelId={levelId} lessons={lessons} />}
           </QueryView>

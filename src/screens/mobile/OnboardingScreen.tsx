@@ -19,10 +19,12 @@ import { Mascot } from "@/src/components/mascots/Mascot";
 import { IdentityFields, type ProfileValues } from "@/src/components/onboarding/IdentityFields";
 import { StartLevelField } from "@/src/components/onboarding/StartLevelField";
 import { ScriptChoices } from "@/src/components/preferences/ScriptChoices";
+import { ReminderTimeField } from "@/src/components/reminders/ReminderTimeField";
+import { enableReminders } from "@/src/reminders/reminders";
 import { signOut } from "@/src/session/session";
 import { usePreferences } from "@/src/settings/preferences";
 
-const PAGES = ["identity", "level", "script"] as const;
+const PAGES = ["identity", "level", "script", "reminder"] as const;
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,8 +38,10 @@ export function OnboardingScreen(): ReactNode {
     },
   });
   const submission = useMutation({
-    mutationFn: (profile: ProfileValues) =>
-      updateAccount({ ...profile, ...usePreferences.getState() }),
+    mutationFn: async (profile: ProfileValues) => {
+      await enableReminders();
+      await updateAccount({ ...profile, ...usePreferences.getState() });
+    },
   });
 
   const page = PAGES[pageIndex] ?? "identity";
@@ -85,6 +89,7 @@ export function OnboardingScreen(): ReactNode {
           {page === "identity" && <IdentityFields control={control} />}
           {page === "level" && <StartLevelField control={control} />}
           {page === "script" && <ScriptChoices />}
+          {page === "reminder" && <ReminderTimeField />}
         </Card>
       </ScreenBody>
     </ScreenFrame>

@@ -1,0 +1,1 @@
+export { LessonRankingScreen as default } from "@/src/screens/mobile/LessonRankingScreen";

@@ -1,0 +1,23 @@
+export const reminders = {
+  title: "Recordatorios",
+  switchLabel: "Recordatorio diario",
+  switchHint: "Mango o Lichi te avisan si ese día aún no has estudiado.",
+  time: "Hora de estudio",
+  phoneOnly: "Los recordatorios son para la app del teléfono. La hora queda guardada en tu cuenta.",
+  permissionDenied: "Tonada no tiene permiso para enviarte notificaciones.",
+  openSettings: "Abrir los ajustes del teléfono",
+  notificationTitle: "Tu rato de chino",
+  notificationBody: "{{message}} — {{mascot}}",
+  mascots: ["Mango", "Lichi"],
+  messages: [
+    "Cinco minutos y hoy sabrás algo que ayer no sabías.",
+    "Ya preparé el té. Solo faltas tú.",
+    "Tus palabras preguntan por ti. ¿Les hacemos una visita?",
+    "Llevo todo el día ensayando el tercer tono. ¿Lo intentas conmigo?",
+    "Un trazo tras otro se escribe hasta el carácter más difícil.",
+    "¿Día complicado? Con un repaso corto ya cuenta.",
+    "Te guardé un lugar en la siguiente lección.",
+    "El bambú crece un poco cada día, igual que tu chino.",
+    "Tengo las orejas listas para oír tu nǐ hǎo.",
+  ],
+} as const;

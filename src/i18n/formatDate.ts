@@ -1,0 +1,20 @@
+const LOCALE = "es";
+
+/** `8 de enero de 2027`, in the device's time zone. */
+export function formatLongDate(instant: string | number): string {
+  return new Date(instant).toLocaleDateString(LOCALE, {
+    day: "numeric",
+    month: "long",
+    year: "numeric",
+  });
+}
+
+/** `8 de enero, 17:30`, in the device's time zone. */
+export function formatDateAndTime(instant: string | number): string {
+  return new Date(instant).toLocaleString(LOCALE, {
+    day: "numeric",
+    month: "long",
+    hour: "2-digit",
+    minute: "2-digit",
+  });
+}
