@@ -12,6 +12,15 @@ import { listLessonPositions } from "./lessons/lessonPositions";
 import { parseCourse, type UnitSource } from "./parsing/parseCourse";
 import type { ReportProblem, SourceFile } from "./parsing/sourceLines";
 
+const LEVEL_TITLES = [
+  "Sonidos y trazos",
+  "Primeros pasos",
+  "La vida diaria",
+  "Valerte por tu cuenta",
+  "Conversar con soltura",
+  "Leer, opinar y trabajar",
+] as const;
+
 export function formatProblem({ filePath, lineNumber, message }: CourseProblem): string {
   return `${filePath}:${lineNumber}: ${message}`;
 }
@@ -27,7 +36,7 @@ function buildLevels(units: readonly UnitSource[]): CompiledLevel[] {
   return LEVEL_IDS.map((id) => {
     const levelUnits = units.filter((unit) => unit.levelId === id);
     const isFinished = levelUnits.length > 0 && levelUnits.every((unit) => unit.isWritten);
-    return { id, title: `HSK ${id}`, isFinished };
+    return { id, title: LEVEL_TITLES[id], isFinished };
   });
 }
 

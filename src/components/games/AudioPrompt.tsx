@@ -20,37 +20,41 @@ function ListeningMascot(): ReactNode {
   );
 }
 
-export function AudioPrompt({
-  tokens,
-  isRevealed,
-}: {
+interface AudioPromptProps {
   tokens: Token[];
   isRevealed: boolean;
-}): ReactNode {
+  /** Another part of the prompt already shows the text. */
+  isBesideText?: boolean;
+}
+
+export function AudioPrompt({ tokens, isRevealed, isBesideText }: AudioPromptProps): ReactNode {
   const { t } = useTranslation();
   const speech = useNativeSpeech(tokens);
   useAutoplay(speech, !isRevealed);
   const canListen = speech.plan !== null && !speech.hasFailed;
+  // Hanzi on screen are enough to answer by. Anything else needs the sound, or else its reading.
+  const needsSound = !isBesideText || tokens.every((token) => token.simplified === "");
+  const showsReadingInstead = !isRevealed && !canListen && needsSound;
+
   return (
     <Column gap="tile" style={styles.prompt}>
-      {isRevealed || !canListen ? (
-        <ChineseText
-          tokens={tokens}
-          size="large"
-          display={isRevealed ? "both" : "reading"}
-          canLookUp={isRevealed}
-          isCentered
-        />
-      ) : (
-        <ListeningMascot />
+      {isRevealed && !isBesideText && <ChineseText tokens={tokens} size="large" isCentered />}
+      {!isRevealed && !isBesideText && canListen && <ListeningMascot />}
+      {showsReadingInstead && (
+        <>
+          <ChineseText
+            tokens={tokens}
+            size="large"
+            display="reading"
+            canLookUp={false}
+            isCentered
+          />
+          <AppText variant="small" isCentered>
+            {t("games.noRecording")}
+          </AppText>
+        </>
       )}
-      {speech.plan ? (
-        <PlaybackControls playback={speech} showsNotes={isRevealed} />
-      ) : (
-        <AppText variant="small" isCentered>
-          {t("games.noRecording")}
-        </AppText>
-      )}
+      {speech.plan && <PlaybackControls playback={speech} showsNotes={isRevealed} />}
     </Column>
   );
 }

@@ -72,7 +72,7 @@ export function GradedItem({
   );
 
   return (
-    <ScreenBody footer={footer}>
+    <ScreenBody footer={footer} keepsEndVisible={submission.isSuccess && !children}>
       {isRetry && <AppText variant="label">{t("games.retry")}</AppText>}
       <QuestionView
         question={item}

@@ -17,6 +17,8 @@ interface ItemContentViewProps {
   slot: keyof typeof STROKE_SIZES;
   /** Until the item is answered, nothing can be looked up and what is asked stays hidden. */
   isRevealed: boolean;
+  /** For audio: another part of the prompt shows its text. */
+  isBesideText?: boolean;
 }
 
 function getTextSize({ content, slot }: ItemContentViewProps): ChineseTextSize {
@@ -25,7 +27,7 @@ function getTextSize({ content, slot }: ItemContentViewProps): ChineseTextSize {
 }
 
 export function ItemContentView(props: ItemContentViewProps): ReactNode {
-  const { content, slot, isRevealed } = props;
+  const { content, slot, isRevealed, isBesideText } = props;
   const { t } = useTranslation();
   const textProps = { size: getTextSize(props), canLookUp: isRevealed, isCentered: true };
   // Options keep their form after the answer, so that nothing moves under the finger.
@@ -59,7 +61,9 @@ export function ItemContentView(props: ItemContentViewProps): ReactNode {
         />
       );
     case "audio":
-      return <AudioPrompt tokens={content.tokens} isRevealed={isRevealed} />;
+      return (
+        <AudioPrompt tokens={content.tokens} isRevealed={isRevealed} isBesideText={isBesideText} />
+      );
     case "recordings":
       return <RecordingsPrompt recordings={content.recordings} />;
     case "prose":

@@ -15,6 +15,9 @@ export function QuestionView({
   question,
   ...inputProps
 }: AnswerInputProps & { question: Question }): ReactNode {
+  const hasChineseText = question.prompt.some(
+    (content) => content.kind !== "audio" && "tokens" in content,
+  );
   return (
     <Column>
       <AppText variant="cardTitle" role="heading">
@@ -27,6 +30,7 @@ export function QuestionView({
               key={index}
               content={content}
               slot="prompt"
+              isBesideText={hasChineseText}
               isRevealed={inputProps.solution !== undefined}
             />
           ))}

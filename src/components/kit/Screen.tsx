@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { useRef, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, type ContentWidth } from "@/constants/layout";
@@ -10,7 +10,8 @@ interface ScreenBodyProps {
   footer?: ReactNode;
   width?: ContentWidth;
   isCentered?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  /** Scrolls to the end when a growing footer would cover it. */
+  keepsEndVisible?: boolean;
 }
 
 interface ScreenFrameProps {
@@ -41,9 +42,10 @@ export function ScreenBody({
   footer,
   width = "column",
   isCentered,
-  scrollRef,
+  keepsEndVisible,
 }: ScreenBodyProps): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const { bottom } = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
   const paddingBottom = footer ? GAPS.tile : PAGE_INSETS.bottom + bottom;
@@ -51,6 +53,7 @@ export function ScreenBody({
     <>
       <ScrollView
         ref={scrollRef}
+        onLayout={() => keepsEndVisible && scrollRef.current?.scrollToEnd()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           column,

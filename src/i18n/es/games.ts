@@ -6,7 +6,7 @@ export const games = {
   wrong: "No es así",
   marks: { selected: "Elegida", right: "Respuesta correcta", wrong: "Tu respuesta, incorrecta" },
   option: "Opción {{number}}",
-  noRecording: "Aún no hay grabación, así que te mostramos cómo suena.",
+  noRecording: "No hay audio disponible, así que te mostramos cómo suena.",
   orderHint: "Toca las fichas en orden.",
   placedTiles: "Tu orden",
   availableTiles: "Fichas disponibles",
