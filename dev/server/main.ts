@@ -6,6 +6,7 @@ import { parseSettings, settingsSchema, type Environment } from "@tonada/server/
 import { startServer } from "@tonada/server/startServer";
 import { registerShutdown, runMain } from "@tonada/server/startup";
 import type { DevServerInfo } from "../forkDevServer";
+import { prepareCourseTemplate } from "./courseTemplate";
 import { createDatabaseIfMissing } from "./databases";
 import { startMailbox } from "./mailbox";
 import { seedLogins } from "./seedLogins";
@@ -26,7 +27,7 @@ async function runCleanups(): Promise<void> {
 
 async function prepareStorage(): Promise<Environment> {
   if (process.argv.includes("--temporary")) {
-    const storage = await createTemporaryStorage();
+    const storage = await createTemporaryStorage(await prepareCourseTemplate());
     cleanups.push(storage.remove);
     return storage.environment;
   }

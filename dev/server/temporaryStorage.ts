@@ -8,9 +8,9 @@ export interface TemporaryStorage {
   remove(): Promise<void>;
 }
 
-/** An empty database and media directory, for one test run. */
-export async function createTemporaryStorage(): Promise<TemporaryStorage> {
-  const databaseUrl = await createTemporaryDatabase();
+/** A database, empty or copied from `templateName`, and an empty media directory for one test run. */
+export async function createTemporaryStorage(templateName?: string): Promise<TemporaryStorage> {
+  const databaseUrl = await createTemporaryDatabase(templateName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), "tonada-media-"));
   return {
     environment: { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },

@@ -1,5 +1,6 @@
+import { sql } from "drizzle-orm";
 import type { Queryable } from "../../database/database";
-import { courseLoads } from "../tables";
+import { courseLoads, lessons, levels, sentences, sentenceWords, words } from "../tables";
 import { fingerprintCourse } from "./fingerprintCourse";
 import { lockCourse, storeCourse } from "./storeCourse";
 
@@ -28,6 +29,10 @@ export async function loadCourse(
     const { readCourse } = await import("../readCourse");
     const course = await readCourse(courseDirectory);
     const newVersionCount = await storeCourse(transaction, course, now);
+    // The planner would otherwise have no statistics on these tables until autovacuum runs.
+    await transaction.execute(
+      sql`analyze ${levels}, ${words}, ${lessons}, ${sentences}, ${sentenceWords}`,
+    );
 
     const problemCount = course.problems.length;
     await transaction.delete(courseLoads);
