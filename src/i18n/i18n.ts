@@ -2,11 +2,12 @@ import { createInstance } from "i18next";
 // Hermes lacks Intl.PluralRules, which i18next needs.
 import "intl-pluralrules";
 import { initReactI18next } from "react-i18next";
+import type { consoleTranslation } from "./consoleTranslation";
 import { translation } from "./translation";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof translation };
+    resources: { translation: typeof translation & typeof consoleTranslation };
   }
 }
 

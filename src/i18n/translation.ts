@@ -1,5 +1,6 @@
 import { audio } from "./es/audio";
 import { common } from "./es/common";
+import { consoleAccess } from "./es/consoleAccess";
 import { course } from "./es/course";
 import { credits } from "./es/credits";
 import { dictionary } from "./es/dictionary";
@@ -22,6 +23,7 @@ import { welcome } from "./es/welcome";
 export const translation = {
   audio,
   common,
+  consoleAccess,
   course,
   credits,
   dictionary,

@@ -32,6 +32,7 @@ export function RootNavigator(): ReactNode {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn && isOnboarded}>
         <Stack.Screen name="(learner)" />
+        <Stack.Screen name="admin" />
       </Stack.Protected>
       <Stack.Protected guard={isSignedIn && !isOnboarded}>
         <Stack.Screen name="onboarding" />

@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { useAccount } from "@/src/api/account";
 import { Button } from "@/src/components/kit/Button";
 import { LinkList, type LinkItem } from "@/src/components/kit/LinkList";
 import { PageHeader } from "@/src/components/kit/PageHeader";
@@ -16,6 +18,7 @@ import { signOut } from "@/src/session/session";
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
+  const { user } = useAccount();
   const links: LinkItem[] = [
     {
       icon: "settings-outline",
@@ -35,6 +38,14 @@ export function ProfileScreen(): ReactNode {
       onPress: () => router.push("/credits"),
     },
   ];
+  if (user.role === "editor" && Platform.OS === "web") {
+    links.unshift({
+      icon: "create-outline",
+      label: t("consoleAccess.link"),
+      hint: t("consoleAccess.linkHint"),
+      onPress: () => router.push("/admin"),
+    });
+  }
   return (
     <Screen>
       <PageHeader title={t("common.tabs.profile")} />

@@ -1,0 +1,1 @@
+export { ConsoleLayout as default } from "@/src/screens/layouts/ConsoleLayout";
