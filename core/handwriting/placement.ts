@@ -1,6 +1,6 @@
 import type { Point } from "../contract/character";
 import { measureDistance, type Polyline } from "./polyline";
-import { createStrokeShape, subtractPoints, translateShape, type StrokeShape } from "./strokeShape";
+import { createStrokeShape, subtractPoints } from "./strokeShape";
 
 /** A stroke's weight is multiplied by this for each stroke drawn after it. */
 const RECENCY_DECAY = 0.55;
@@ -33,17 +33,17 @@ export function listStrokeShifts(
   });
 }
 
-/** Moves `model` by the weighted mean of `shifts`, in which recent and nearby strokes count most. */
-export function applyPlacement(model: StrokeShape, shifts: readonly StrokeShift[]): StrokeShape {
+/** The likely shift of a stroke at `centroid`: recent and nearby `shifts` count most. */
+export function estimateOffset(centroid: Point, shifts: readonly StrokeShift[]): Point {
   let sumX = 0;
   let sumY = 0;
   let totalWeight = MODEL_WEIGHT;
   for (const shift of shifts) {
-    const relativeDistance = measureDistance(shift.centroid, model.centroid) / INFLUENCE_RADIUS;
+    const relativeDistance = measureDistance(shift.centroid, centroid) / INFLUENCE_RADIUS;
     const weight = shift.weight / (1 + relativeDistance ** 2) ** 2;
     sumX += shift.offset[0] * weight;
     sumY += shift.offset[1] * weight;
     totalWeight += weight;
   }
-  return translateShape(model, [sumX / totalWeight, sumY / totalWeight]);
+  return [sumX / totalWeight, sumY / totalWeight];
 }

@@ -21,7 +21,7 @@ export interface FitLimits {
   maxShortfall: number;
 }
 
-export const TRACING_LIMITS: FitLimits = { maxDistance: 0.12 * GRID_SIZE, maxShortfall: 0.28 };
+export const TRACING_LIMITS: FitLimits = { maxDistance: 0.12 * GRID_SIZE, maxShortfall: 0.27 };
 export const MEMORY_LIMITS: FitLimits = { maxDistance: 0.22 * GRID_SIZE, maxShortfall: 0.425 };
 
 /** Lower is looser. Writers slant dots freely, so a dot may turn almost 90 degrees. */

@@ -80,11 +80,17 @@ export function measureAlignment(first: StrokeShape, second: StrokeShape): numbe
   return cosineSum / segmentCount;
 }
 
+function measureExtent(points: Polyline, axis: 0 | 1): number {
+  let min = Infinity;
+  let max = -Infinity;
+  for (const point of points) {
+    min = Math.min(min, point[axis]);
+    max = Math.max(max, point[axis]);
+  }
+  return max - min;
+}
+
 /** Length over the diagonal of the bounding box: 1 for a straight line, more for a winding one. */
 export function measureTortuosity({ points, length }: StrokeShape): number {
-  const xValues = points.map((point) => point[0]);
-  const yValues = points.map((point) => point[1]);
-  const topLeft: Point = [Math.min(...xValues), Math.min(...yValues)];
-  const bottomRight: Point = [Math.max(...xValues), Math.max(...yValues)];
-  return length / measureDistance(topLeft, bottomRight);
+  return length / measureDistance([measureExtent(points, 0), measureExtent(points, 1)], ORIGIN);
 }

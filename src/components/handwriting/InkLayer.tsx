@@ -38,6 +38,7 @@ export function InkLayer({ size, onStrokeStart, onStrokeEnd }: InkLayerProps): R
 
   // With no minimum distance the pan activates before the scroll view can claim the touch.
   const gesture = Gesture.Pan()
+    .withTestId("ink")
     .minDistance(0)
     .maxPointers(1)
     .onBegin(({ x, y }) => {

@@ -10,6 +10,8 @@ import { createThemedStyles } from "@/src/theme/useTheme";
 
 /** How far the finger may drift from the button without ending the hold. */
 const PRESS_RETENTION_OFFSET = 200;
+/** A press event this soon after a hold is part of that hold. */
+const HOLD_PRESS_WINDOW_MS = 500;
 
 interface RecordButtonProps {
   recorder: Recorder;
@@ -23,7 +25,7 @@ export function RecordButton({ recorder, isRepeat, isDisabled }: RecordButtonPro
   const { t } = useTranslation();
   const styles = useStyles();
   const [stopGesture, setStopGesture] = useState<"release" | "tap">("release");
-  const isHoldRef = useRef(false);
+  const holdEndMsRef = useRef(-Infinity);
 
   const toggleRecording = (): void => {
     setStopGesture("tap");
@@ -32,15 +34,19 @@ export function RecordButton({ recorder, isRepeat, isDisabled }: RecordButtonPro
   };
 
   const handlePressIn = (): void => {
-    isHoldRef.current = true;
+    holdEndMsRef.current = Infinity;
     setStopGesture("release");
     recorder.start();
   };
 
+  const handlePressOut = (): void => {
+    holdEndMsRef.current = Date.now();
+    recorder.stop();
+  };
+
   // TalkBack and browser screen readers send a press with no press-in before it.
   const handlePress = (): void => {
-    if (!isHoldRef.current) toggleRecording();
-    isHoldRef.current = false;
+    if (Date.now() > holdEndMsRef.current + HOLD_PRESS_WINDOW_MS) toggleRecording();
   };
 
   const idleLabel = isRepeat ? "repeat" : "hold";
@@ -56,7 +62,7 @@ export function RecordButton({ recorder, isRepeat, isDisabled }: RecordButtonPro
       cancelable={false}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={handlePressIn}
-      onPressOut={recorder.stop}
+      onPressOut={handlePressOut}
       onPress={handlePress}
       onAccessibilityTap={toggleRecording}
       style={[styles.button, recorder.isActive && styles.active, isDisabled && styles.disabled]}

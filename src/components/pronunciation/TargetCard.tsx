@@ -1,4 +1,5 @@
-import { listSyllables } from "@tonada/core/chinese/tokens";
+import { isPunctuation, listSyllables } from "@tonada/core/chinese/tokens";
+import type { Token } from "@tonada/core/contract/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PlaybackControls } from "@/src/components/audio/PlaybackControls";
@@ -12,10 +13,11 @@ import type { PronunciationTarget } from "@/src/recording/scoreRecording";
 import type { Recorder } from "@/src/recording/useRecorder";
 import { LevelMeter } from "./LevelMeter";
 
-function chooseTextSize(syllableCount: number): ChineseTextSize {
-  if (syllableCount <= 4) return "huge";
-  if (syllableCount <= 6) return "large";
-  return syllableCount <= 14 ? "medium" : "small";
+function chooseTextSize(tokens: readonly Token[]): ChineseTextSize {
+  const glyphCount = listSyllables(tokens).length + tokens.filter(isPunctuation).length;
+  if (glyphCount <= 4) return "huge";
+  if (glyphCount <= 6) return "large";
+  return glyphCount <= 20 ? "medium" : "small";
 }
 
 interface TargetCardProps {
@@ -42,7 +44,7 @@ export function TargetCard({ target, recorder }: TargetCardProps): ReactNode {
       <Column gap="tight">
         <ChineseText
           tokens={tokens}
-          size={chooseTextSize(listSyllables(tokens).length)}
+          size={chooseTextSize(tokens)}
           activeSyllableIndex={speech.activeSyllableIndex}
           canLookUp={!recorder.isActive}
           isCentered

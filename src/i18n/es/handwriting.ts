@@ -12,7 +12,7 @@ export const handwriting = {
   showHint: "Pista",
   skipStroke: "Saltar trazo",
   startWriting: "Empezar a escribir",
-  stages: { trace: "Calca", hints: "Con pistas", memory: "De memoria" },
+  stages: { trace: "Calca el carácter", hints: "Escribe con pistas", memory: "Escribe de memoria" },
   startStage: { hints: "Repetir con pistas", memory: "Repetir de memoria" },
   characterOfWord: "Carácter {{number}} de {{total}}",
   instructions: {

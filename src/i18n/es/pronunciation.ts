@@ -42,7 +42,7 @@ export const pronunciation = {
     passedWithErrors: "Aprobado, con algo que pulir",
     notPassed: "Prueba otra vez",
   },
-  passMark: "Se aprueba con {{passScore}} de 100",
+  passMark: "Se aprueba con {{passScore}}",
   coach: "Consejo",
   pitch: "Tu entonación",
   pitchChart: "Tu curva de tono sobre la de referencia",

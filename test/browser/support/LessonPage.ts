@@ -1,13 +1,12 @@
 import type { Locator, Page } from "@playwright/test";
-import type { Character, Point } from "@tonada/core/contract/character";
+import type { Character } from "@tonada/core/contract/character";
 import type { Answer, GameItem } from "@tonada/core/contract/game";
 import type { LessonBundle } from "@tonada/core/contract/lesson";
 import { listAcceptedAnswers } from "@tonada/core/rules/answers";
 import { createLessonRun, listRunTasks, type RunTask } from "@tonada/core/rules/lessonRun";
+import { drawStroke } from "./handwriting";
 
 type Headers = Record<string, string>;
-
-const GRID_SIZE = 1024;
 
 /** Plays a lesson of the real course as a learner would, in the simplified script. */
 export class LessonPage {
@@ -49,16 +48,6 @@ export class LessonPage {
     await this.page.goto(`/lesson/${this.bundle.lesson.id}`);
   }
 
-  async drawStroke(points: Point[]) {
-    const grid = await this.page.getByLabel("Cuadrícula para escribir").boundingBox();
-    const scale = grid.width / GRID_SIZE;
-    for (const [index, [x, y]] of points.entries()) {
-      await this.page.mouse.move(grid.x + x * scale, grid.y + y * scale);
-      if (index === 0) await this.page.mouse.down();
-    }
-    await this.page.mouse.up();
-  }
-
   /** Leaves the verdict on screen. */
   async answerItem(item: GameItem, answer: Answer = listAcceptedAnswers(item)[0]) {
     const prefix = item.kind === "choice" ? "option" : "tile";
@@ -80,7 +69,7 @@ export class LessonPage {
     if (task.kind === "item") await this.answerItem(task.item);
     if (task.kind === "handwriting") {
       for (const stroke of this.characters.get(task.id).strokes)
-        await this.drawStroke(stroke.medianPoints);
+        await drawStroke(this.page, stroke.medianPoints);
     }
     if (task.kind === "compose") await this.getButton("Ver una respuesta modelo").click();
     return this.goToNextTask();
