@@ -17,7 +17,10 @@ await runMain(async () => {
     signal: shutdown.signal,
   }).then(
     (result) => log.info(result, "Recordings imported"),
-    (error: unknown) => log.warn({ err: unwrapQueryError(error) }, "Recording import stopped"),
+    (error: unknown) => {
+      if (shutdown.signal.aborted) return;
+      log.warn({ err: unwrapQueryError(error) }, "Recording import stopped");
+    },
   );
 
   registerShutdown(async () => {
