@@ -1,6 +1,6 @@
 """Packs examples into fixed-size batches."""
 
-import itertools
+from collections import defaultdict
 from collections.abc import Iterator
 from typing import NamedTuple
 
@@ -12,9 +12,10 @@ from torch.utils.data import IterableDataset
 
 from recipe.audio import HOP_LENGTH, OUTPUT_STRIDE
 from recipe.examples import ExampleGenerator
-from recipe.segments import LABEL_COLUMNS, Segment, create_silence
+from recipe.segments import LABEL_COLUMNS, Segment
 
-NOISE_ONLY_PROBABILITY = 0.015
+BUCKET_FRAME_COUNTS = [64, 96, 128, 192, 288, 416, 608]
+MIN_PADDING_FRAMES = 10
 
 
 class Batch(NamedTuple):
@@ -55,21 +56,17 @@ class BatchStream(IterableDataset):
 
     def __init__(self, generator: ExampleGenerator, batch_frame_count: int) -> None:
         self.batch_frame_count = batch_frame_count
-        self.schedule = [
-            (generator.draw_sentence, 512),
-            (generator.draw_lone_syllable, 96),
-            (generator.draw_sentence, 384),
-            (generator.draw_word, 176),
-        ]
+        self.generator = generator
 
     def __iter__(self) -> Iterator[Batch]:
-        random = np.random.default_rng(torch.initial_seed())
-        # Workers have consecutive seeds, so consecutive batches hold different kinds of example.
-        for index in itertools.count(torch.initial_seed()):
-            draw_example, frame_count = self.schedule[index % len(self.schedule)]
-            is_noise = random.random(self.batch_frame_count // frame_count) < NOISE_ONLY_PROBABILITY
-            segments = [
-                create_silence(frame_count * 2 // 3) if is_noise_only else draw_example(random)
-                for is_noise_only in is_noise
-            ]
-            yield pack_segments(random, segments, frame_count)
+        random = np.random.default_rng()
+        buckets = defaultdict(list)
+        while True:
+            segment = self.generator.draw_example(random)
+            index = np.searchsorted(
+                BUCKET_FRAME_COUNTS[:-1], len(segment.labels) + MIN_PADDING_FRAMES
+            )
+            frame_count = BUCKET_FRAME_COUNTS[index]
+            buckets[frame_count].append(segment)
+            if len(buckets[frame_count]) * frame_count >= self.batch_frame_count:
+                yield pack_segments(random, buckets.pop(frame_count), frame_count)

@@ -53,7 +53,7 @@ def apply_filters(waveforms: Tensor) -> Tensor:
     band_indices = (511 * (frequencies_hz / frequencies_hz[-1]).sqrt()).long()
     equalizer = draw_curves(waveforms, 9, 512)[:, band_indices] * draw_uniform(waveforms, 0, 7)
     high_pass = 1 + (draw_uniform(waveforms, 3, 17) ** 2 / frequencies_hz) ** 4
-    low_pass = 1 + (frequencies_hz / draw_uniform(waveforms, 4_500, 20_000)) ** 24
+    low_pass = 1 + (frequencies_hz / draw_uniform(waveforms, 4_800, 20_000)) ** 24
     gains = to_amplitude(equalizer) * (high_pass * low_pass).rsqrt()
     response = torch.fft.rfft(draw_impulse_responses(waveforms), length) * gains
     return torch.fft.irfft(torch.fft.rfft(waveforms, length) * response)[:, : waveforms.shape[1]]

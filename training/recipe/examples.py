@@ -66,6 +66,11 @@ def draw_span(random: Generator, utterance: Utterance, index: int, syllable_coun
     return Span(utterance, first, end, margin_frames)
 
 
+def draw_silence(random: Generator) -> Segment:
+    """Return an example that will hold only the noise of the simulated channel."""
+    return create_silence(int(draw_log_uniform(random, 30, 400)))
+
+
 class ExampleGenerator:
     def __init__(self, utterances: list[Utterance]) -> None:
         self.citation_sampler = SyllableSampler(list(filter(is_citation_form, utterances)))
@@ -75,6 +80,10 @@ class ExampleGenerator:
         self.utterances_by_speaker = defaultdict(list)
         for utterance in utterances:
             self.utterances_by_speaker[utterance.clip.speaker].append(utterance)
+
+    def draw_example(self, random: Generator) -> Segment:
+        kinds = [self.draw_lone_syllable, self.draw_word, self.draw_sentence, draw_silence]
+        return kinds[int(random.choice(len(kinds), p=[0.6, 0.23, 0.16, 0.01]))](random)
 
     def draw_source(self, random: Generator, citation_share: float) -> tuple[Utterance, int]:
         if random.random() < citation_share:

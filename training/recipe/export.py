@@ -12,7 +12,7 @@ from torch.nn import functional
 
 from recipe.audio import HOP_LENGTH, OUTPUT_STRIDE, SAMPLE_RATE
 from recipe.features import MIN_PITCH_HZ, PITCH_BIN_COUNT, PITCH_BINS_PER_OCTAVE
-from recipe.model import AcousticModel
+from recipe.model import MODEL_SIZES, AcousticModel
 from recipe.units import FINALS, INITIALS, STATES, TONES
 
 CLASSES = {"state": STATES, "initial": INITIALS, "final": FINALS, "tone": TONES}
@@ -67,8 +67,9 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("weights_path", type=Path)
     parser.add_argument("model_directory", type=Path)
+    parser.add_argument("--model-size", choices=MODEL_SIZES, default="large")
     arguments = parser.parse_args()
-    model = AcousticModel()
+    model = AcousticModel(MODEL_SIZES[arguments.model_size])
     model.load_state_dict(torch.load(arguments.weights_path))
     exported = torch.onnx.export(
         ServingModel(model).eval(),

@@ -1,5 +1,7 @@
 """The acoustic model: a waveform in, and a description of the current syllable for each frame."""
 
+from dataclasses import dataclass
+
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
@@ -9,11 +11,10 @@ from recipe.channel import distort_bands
 from recipe.features import MEL_BAND_COUNT, PITCH_BIN_COUNT, LogMel, PitchSalience
 from recipe.units import FINALS, INITIALS, STATES, TONES
 
-WIDTH = 256
-STAGE_COUNT = 4
 HEAD_COUNT = 4
-KERNEL_SIZE = 9
-DROPOUT = 0.1
+KERNEL_SIZE = 7
+# The encoder runs on groups of this many output frames, which halves its cost.
+ENCODER_STRIDE = 2
 OUTPUT_SIZES = {
     "state": len(STATES),
     "initial": len(INITIALS),
@@ -24,35 +25,50 @@ OUTPUT_SIZES = {
 }
 
 
-class Subsampler(nn.Module):
-    """Maps [batch, channels, bins, input frames] to [batch, output frames, WIDTH]."""
+@dataclass(frozen=True)
+class ModelSize:
+    width: int
+    stage_count: int
+    mel_channels: int
+    pitch_channels: int
+    dropout: float
 
-    def __init__(self, input_channels: int, hidden_channels: int, bin_count: int) -> None:
+
+MODEL_SIZES = {
+    "small": ModelSize(width=160, stage_count=2, mel_channels=16, pitch_channels=8, dropout=0),
+    "large": ModelSize(width=256, stage_count=4, mel_channels=32, pitch_channels=8, dropout=0.1),
+}
+
+
+class Subsampler(nn.Module):
+    """Maps [batch, channels, bins, input frames] to [batch, encoder frames, width]."""
+
+    def __init__(self, input_channels: int, channels: int, bin_count: int, width: int) -> None:
         super().__init__()
         self.convolutions = nn.Sequential(
-            nn.Conv2d(input_channels, hidden_channels, (5, 3), (2, OUTPUT_STRIDE), (2, 1)),
+            nn.Conv2d(input_channels, channels, (5, 4), (2, OUTPUT_STRIDE), (2, 1)),
             nn.ReLU(),
-            nn.Conv2d(hidden_channels, hidden_channels, (5, 3), (2, 1), (2, 1)),
+            nn.Conv2d(channels, 2 * channels, (3, 4), (2, ENCODER_STRIDE), (1, 1)),
             nn.ReLU(),
         )
-        self.projection = nn.Linear(hidden_channels * bin_count // 4, WIDTH)
-        self.norm = nn.LayerNorm(WIDTH)
+        self.projection = nn.Linear(2 * channels * bin_count // 4, width)
+        self.norm = nn.LayerNorm(width)
 
     def forward(self, features: Tensor) -> Tensor:
         return self.norm(self.projection(self.convolutions(features).flatten(1, 2).mT))
 
 
 class Residual(nn.Sequential):
-    def __init__(self, *layers: nn.Module) -> None:
-        super().__init__(nn.LayerNorm(WIDTH), *layers, nn.Dropout(DROPOUT))
+    def __init__(self, size: ModelSize, *layers: nn.Module) -> None:
+        super().__init__(nn.LayerNorm(size.width), *layers, nn.Dropout(size.dropout))
 
     def forward(self, frames: Tensor) -> Tensor:
         return frames + super().forward(frames)
 
 
 class DepthwiseConvolution(nn.Conv1d):
-    def __init__(self) -> None:
-        super().__init__(WIDTH, WIDTH, KERNEL_SIZE, padding=KERNEL_SIZE // 2, groups=WIDTH)
+    def __init__(self, width: int) -> None:
+        super().__init__(width, width, KERNEL_SIZE, padding=KERNEL_SIZE // 2, groups=width)
 
     def forward(self, frames: Tensor) -> Tensor:
         return super().forward(frames.mT).mT.contiguous()
@@ -62,41 +78,38 @@ class Attention(nn.Module):
     """Has no position encoding: it conveys the speaker's voice and range, not the word order."""
 
     def forward(self, projections: Tensor) -> Tensor:
-        heads = projections.unflatten(2, (3 * HEAD_COUNT, WIDTH // HEAD_COUNT)).transpose(1, 2)
+        heads = projections.unflatten(2, (3 * HEAD_COUNT, -1)).transpose(1, 2)
         attended = functional.scaled_dot_product_attention(*heads.chunk(3, dim=1))
         return attended.transpose(1, 2).flatten(2)
 
 
-def create_convolution_block() -> nn.Module:
+def create_convolution_block(size: ModelSize) -> nn.Module:
+    width = size.width
+    gated_convolution = [nn.Linear(width, 2 * width), nn.GLU(), DepthwiseConvolution(width)]
     return nn.Sequential(
-        Residual(
-            nn.Linear(WIDTH, 2 * WIDTH),
-            nn.GLU(),
-            DepthwiseConvolution(),
-            nn.SiLU(),
-            nn.Linear(WIDTH, WIDTH),
-        ),
-        Residual(nn.Linear(WIDTH, 3 * WIDTH), nn.SiLU(), nn.Linear(3 * WIDTH, WIDTH)),
+        Residual(size, *gated_convolution, nn.SiLU(), nn.Linear(width, width)),
+        Residual(size, nn.Linear(width, 3 * width), nn.SiLU(), nn.Linear(3 * width, width)),
     )
 
 
-def create_stage() -> nn.Module:
-    return nn.Sequential(
-        create_convolution_block(),
-        Residual(nn.Linear(WIDTH, 3 * WIDTH), Attention(), nn.Linear(WIDTH, WIDTH)),
-        create_convolution_block(),
-    )
+def create_stage(size: ModelSize) -> nn.Module:
+    width = size.width
+    attention = Residual(size, nn.Linear(width, 3 * width), Attention(), nn.Linear(width, width))
+    return nn.Sequential(create_convolution_block(size), attention, create_convolution_block(size))
 
 
 class AcousticModel(nn.Module):
-    def __init__(self) -> None:
+    def __init__(self, size: ModelSize) -> None:
         super().__init__()
         self.log_mel = LogMel()
         self.pitch_salience = PitchSalience()
-        self.mel_subsampler = Subsampler(1, 48, MEL_BAND_COUNT)
-        self.pitch_subsampler = Subsampler(PitchSalience.channel_count, 16, PITCH_BIN_COUNT)
-        self.encoder = nn.Sequential(*(create_stage() for _ in range(STAGE_COUNT)))
-        self.head = nn.Sequential(nn.LayerNorm(WIDTH), nn.Linear(WIDTH, sum(OUTPUT_SIZES.values())))
+        self.mel_subsampler = Subsampler(1, size.mel_channels, MEL_BAND_COUNT, size.width)
+        self.pitch_subsampler = Subsampler(
+            PitchSalience.channel_count, size.pitch_channels, PITCH_BIN_COUNT, size.width
+        )
+        stages = [create_stage(size) for _ in range(size.stage_count)]
+        self.encoder = nn.Sequential(*stages, nn.LayerNorm(size.width))
+        self.head = nn.Linear(size.width, ENCODER_STRIDE * sum(OUTPUT_SIZES.values()))
 
     def forward(self, waveforms: Tensor) -> dict[str, Tensor]:
         """Return [batch, output frames, classes] log probabilities for each of OUTPUT_SIZES."""
@@ -107,7 +120,8 @@ class AcousticModel(nn.Module):
         with torch.autocast(waveforms.device.type, torch.bfloat16, enabled=waveforms.is_cuda):
             frames = self.mel_subsampler(log_mel[:, None]) + self.pitch_subsampler(salience)
             logits = self.head(self.encoder(frames))
-        groups = logits.float().split(list(OUTPUT_SIZES.values()), dim=2)
+        logits = logits.float().unflatten(2, (ENCODER_STRIDE, -1)).flatten(1, 2)
+        groups = logits.split(list(OUTPUT_SIZES.values()), dim=2)
         return {
             name: group.log_softmax(2) for name, group in zip(OUTPUT_SIZES, groups, strict=True)
         }

@@ -14,35 +14,48 @@ from recipe.channel import simulate_channel
 from recipe.corpus import load_clips
 from recipe.examples import ExampleGenerator
 from recipe.losses import compute_losses, measure_accuracy
-from recipe.model import AcousticModel
+from recipe.model import MODEL_SIZES, AcousticModel, ModelSize
+from recipe.muon import Muon
 from recipe.utterances import load_utterances, select_calibration_speakers
 
-PEAK_LEARNING_RATE = 2e-3
-WARMUP_FRACTION = 0.04
-DECAY_FRACTION = 0.7
+PEAK_LEARNING_RATE = 3e-3
+WARMUP_FRACTION = 0.02
+DECAY_FRACTION = 0.9
 WEIGHT_DECAY = 0.1
 CHECKPOINT_INTERVAL_SEC = 30
 
 
+def create_optimizers(model: AcousticModel) -> list[torch.optim.Optimizer]:
+    matrices, other_parameters = [], []
+    for name, parameter in model.named_parameters():
+        if parameter.ndim == 2 and not name.startswith("head."):
+            matrices.append(parameter)
+        else:
+            other_parameters.append(parameter)
+    return [
+        Muon(matrices, WEIGHT_DECAY),
+        torch.optim.AdamW(other_parameters, betas=(0.9, 0.98), fused=True),
+    ]
+
+
 class Trainer:
-    def __init__(self, checkpoint_path: Path) -> None:
+    def __init__(self, size: ModelSize, checkpoint_path: Path) -> None:
         self.checkpoint_path = checkpoint_path
         self.device = torch.device("cuda" if torch.cuda.is_available() else "cpu")
-        self.model = AcousticModel().to(self.device)
-        self.optimizer = torch.optim.AdamW(
-            self.model.parameters(), betas=(0.9, 0.98), weight_decay=WEIGHT_DECAY, fused=True
-        )
+        self.model = AcousticModel(size).to(self.device)
+        self.optimizers = create_optimizers(self.model)
         self.elapsed_sec = 0.0
         if checkpoint_path.exists():
             checkpoint = torch.load(checkpoint_path, map_location=self.device)
             self.model.load_state_dict(checkpoint["model"])
-            self.optimizer.load_state_dict(checkpoint["optimizer"])
+            for optimizer, state in zip(self.optimizers, checkpoint["optimizers"], strict=True):
+                optimizer.load_state_dict(state)
             self.elapsed_sec = checkpoint["elapsed_sec"]
 
     def save_checkpoint(self) -> None:
         checkpoint = {
             "model": self.model.state_dict(),
-            "optimizer": self.optimizer.state_dict(),
+            "optimizers": [optimizer.state_dict() for optimizer in self.optimizers],
             "elapsed_sec": self.elapsed_sec,
         }
         temporary_path = self.checkpoint_path.with_suffix(".tmp")
@@ -51,14 +64,16 @@ class Trainer:
 
     def run_step(self, host_batch: Batch, progress: float) -> dict[str, Tensor]:
         schedule = min(progress / WARMUP_FRACTION, 1, (1 - progress) / DECAY_FRACTION)
-        self.optimizer.param_groups[0]["lr"] = PEAK_LEARNING_RATE * schedule
         batch = Batch(*(tensor.to(self.device, non_blocking=True) for tensor in host_batch))
         waveforms = simulate_channel(batch.waveforms.float(), batch.extents)
         losses = compute_losses(self.model(waveforms), batch)
-        self.optimizer.zero_grad()
+        self.model.zero_grad()
         torch.stack(list(losses.values())).sum().backward()
         torch.nn.utils.clip_grad_norm_(self.model.parameters(), 1.0)
-        self.optimizer.step()
+        for optimizer in self.optimizers:
+            for group in optimizer.param_groups:
+                group["lr"] = PEAK_LEARNING_RATE * schedule
+            optimizer.step()
         return losses
 
     def train_model(self, loader: DataLoader, duration_sec: float) -> None:
@@ -95,6 +110,7 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("list_path", type=Path)
     parser.add_argument("--duration-sec", type=float, required=True)
+    parser.add_argument("--model-size", choices=MODEL_SIZES, default="large")
     parser.add_argument("--batch-frame-count", type=int, default=32_000)
     parser.add_argument("--output-directory", type=Path, default=Path("output"))
     parser.add_argument("--worker-count", type=int, default=2)
@@ -112,6 +128,7 @@ def main() -> None:
     held_out_set = [item for item in utterances if item.clip.speaker in held_out_speakers]
     print(f"{len(training_set)} training clips, {len(held_out_set)} held out", flush=True)
 
+    torch.set_flush_denormal(True)
     torch.backends.cudnn.benchmark = True
     loader = DataLoader(
         BatchStream(ExampleGenerator(training_set), arguments.batch_frame_count),
@@ -119,7 +136,7 @@ def main() -> None:
         num_workers=arguments.worker_count,
         pin_memory=torch.cuda.is_available(),
     )
-    trainer = Trainer(directory / "checkpoint.pt")
+    trainer = Trainer(MODEL_SIZES[arguments.model_size], directory / "checkpoint.pt")
     trainer.train_model(loader, arguments.duration_sec)
     model = trainer.model.cpu().eval()
     weights = {name: tensor.half() for name, tensor in model.state_dict().items()}
