@@ -1,6 +1,7 @@
 import { openDatabase, type Database } from "./database/database";
 import { createSmtpMailer, type Mailer } from "./mail/mailer";
 import { MediaStore } from "./media/MediaStore";
+import type { PurchaseVerifier } from "./purchases/PurchaseVerifier";
 import type { Settings } from "./settings";
 
 export interface Clock {
@@ -13,6 +14,8 @@ export interface ServerContext {
   database: Database;
   mailer: Mailer;
   mediaStore: MediaStore;
+  /** Null without a store adapter, in which case every purchase is refused. */
+  purchaseVerifier: PurchaseVerifier | null;
   clock: Clock;
 }
 
@@ -22,6 +25,7 @@ export function createContext(settings: Settings): ServerContext {
     database: openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     mediaStore: new MediaStore(settings.MEDIA_DIRECTORY),
+    purchaseVerifier: null,
     clock: { now: () => new Date() },
   };
 }

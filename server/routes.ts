@@ -1,10 +1,13 @@
 import type { FastifyInstance } from "fastify";
 import { registerAuthRoutes } from "./auth/routes";
 import { registerCourseRoutes } from "./course/routes";
+import { registerDiplomaRoutes } from "./diplomas/routes";
+import { registerExamRoutes } from "./exams/routes";
 import { registerServiceRoutes } from "./http/routes";
 import { registerLeaderboardRoutes } from "./leaderboards/routes";
 import { registerMediaRoutes } from "./media/routes";
 import { registerProfileRoutes } from "./profile/routes";
+import { registerPurchaseRoutes } from "./purchases/routes";
 import { registerSyncRoutes } from "./sync/routes";
 import { registerUserRoutes } from "./users/routes";
 
@@ -15,6 +18,9 @@ export function registerRoutes(app: FastifyInstance): void {
   registerProfileRoutes(app);
   registerSyncRoutes(app);
   registerLeaderboardRoutes(app);
+  registerPurchaseRoutes(app);
+  registerExamRoutes(app);
+  registerDiplomaRoutes(app);
   registerMediaRoutes(app);
   registerCourseRoutes(app);
 }

@@ -1,8 +1,15 @@
+import { existsSync } from "node:fs";
 import { z } from "zod";
 import { resolveProjectPath } from "./paths";
 import { StartupError } from "./startup";
 
 const directorySchema = z.string().transform(resolveProjectPath);
+const imageFileSchema = z
+  .string()
+  .regex(/\.(png|jpe?g)$/i, "Expected a PNG or JPEG file")
+  .transform(resolveProjectPath)
+  .refine(existsSync, "File not found");
+const webUrlSchema = z.url({ protocol: /^https?$/ });
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
 /** The keys are the names of the environment variables. docs/server.md describes each one. */
@@ -12,6 +19,13 @@ export const settingsSchema = z.object({
   TOKEN_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes("@"),
+  PUBLIC_URL: webUrlSchema.optional(),
+  TERMS_URL: webUrlSchema.optional(),
+  PRIVACY_URL: webUrlSchema.optional(),
+  SCHOOL_NAME: z.string().max(60).default("Escuela Tonada"),
+  DIPLOMA_SIGNER_NAME: z.string().max(80).optional(),
+  DIPLOMA_SIGNER_TITLE: z.string().max(60).default("Dirección académica"),
+  DIPLOMA_SIGNATURE_FILE: imageFileSchema.optional(),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   CORS_ORIGINS: listSchema.pipe(z.array(z.url())).default([]),

@@ -10,7 +10,7 @@ import {
 import { createStrokeShape, subtractPoints, translateShape, type StrokeShape } from "./strokeShape";
 
 /** Anything shorter is a tap. */
-const MIN_STROKE_LENGTH = 20;
+export const MIN_STROKE_LENGTH = 20;
 /** A path this many times longer than its resampled form is a zigzag. Higher is looser. */
 const MAX_ROUGHNESS = 2;
 

@@ -8,6 +8,7 @@ import { registerShutdown, runMain } from "@tonada/server/startup";
 import type { DevServerInfo } from "../forkDevServer";
 import { prepareCourseTemplate } from "./courseTemplate";
 import { createDatabaseIfMissing } from "./databases";
+import { localPurchaseVerifier } from "./localPurchaseVerifier";
 import { startMailbox } from "./mailbox";
 import { seedLogins } from "./seedLogins";
 import { createTemporaryStorage } from "./temporaryStorage";
@@ -15,6 +16,8 @@ import { createTemporaryStorage } from "./temporaryStorage";
 const DEV_ENVIRONMENT: Environment = {
   TOKEN_SECRET: "a-token-secret-for-development-only",
   MAIL_FROM: "Tonada <hola@tonada.test>",
+  TERMS_URL: "https://tonada.test/terminos",
+  PRIVACY_URL: "https://tonada.test/privacidad",
   LOG_LEVEL: "warn",
 };
 
@@ -47,7 +50,10 @@ async function startDevServer(): Promise<DevServerInfo> {
     ...storageEnvironment,
     SMTP_URL: mailbox.smtpUrl,
   });
-  const context: ServerContext = createContext(settings);
+  const context: ServerContext = {
+    ...createContext(settings),
+    purchaseVerifier: localPurchaseVerifier,
+  };
   const server = await startServer(context, () => seedLogins(context));
   cleanups.push(server.close);
 

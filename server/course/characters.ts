@@ -44,3 +44,11 @@ export async function findCharacter(hanzi: string): Promise<Character | null> {
   }));
   return { hanzi, strokes };
 }
+
+/** Characters without stroke data are absent from the result. */
+export async function findCharacters(hanziList: readonly string[]): Promise<Character[]> {
+  const characters = await Promise.all(
+    [...new Set(hanziList)].map((hanzi) => findCharacter(hanzi)),
+  );
+  return characters.filter((character) => character !== null);
+}

@@ -5,6 +5,7 @@ import { desc, eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import type { Queryable } from "../database/database";
 import { ApiError } from "../http/ApiError";
+import { refreshSubscriptions } from "../purchases/refreshSubscriptions";
 import { entitlementPeriods, type EntitlementPeriodRow } from "./tables";
 
 /** Latest start first. To check many instants with one query, pass the result to `hadPremiumAt`. */
@@ -39,11 +40,13 @@ export async function hadLevelAccessAt(
 
 /** Throws a 403 unless the user can access `levelId` now. */
 export async function requireLevelAccess(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   userId: string,
   levelId: number,
 ): Promise<void> {
-  if (await hadLevelAccessAt(database, userId, levelId, clock.now())) return;
+  if (isFreeLevel(levelId)) return;
+  await refreshSubscriptions(context, userId);
+  if (await hadLevelAccessAt(context.database, userId, levelId, context.clock.now())) return;
   throw new ApiError(403, "premium_required", `Necesitas Premium para estudiar HSK ${levelId}.`);
 }
 

@@ -93,6 +93,22 @@ CREATE TABLE "words" (
 	"course_order" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "diplomas" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"level_id" integer NOT NULL,
+	"full_name" text NOT NULL,
+	"average" integer NOT NULL,
+	"exam_score" integer NOT NULL,
+	"section_scores" jsonb NOT NULL,
+	"file_name" text NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	CONSTRAINT "diplomas_serial_unique" UNIQUE("serial"),
+	CONSTRAINT "diplomas_user_level_unique" UNIQUE("user_id","level_id")
+);
+--> statement-breakpoint
 CREATE TABLE "entitlement_periods" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -102,6 +118,17 @@ CREATE TABLE "entitlement_periods" (
 	"plan" text,
 	"starts_at" timestamp with time zone NOT NULL,
 	"ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "exam_sittings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"level_id" integer NOT NULL,
+	"tasks" json NOT NULL,
+	"answers" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"grade" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "ranking_buckets" (
@@ -119,6 +146,17 @@ CREATE TABLE "ranking_entries" (
 	"reached_at" timestamp with time zone NOT NULL,
 	"sort_key" bigint NOT NULL,
 	CONSTRAINT "ranking_entries_pk" PRIMARY KEY("user_id","board")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"proof" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"management_url" text,
+	"next_check_at" timestamp with time zone NOT NULL,
+	"last_check_error" text
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -231,8 +269,11 @@ ALTER TABLE "sentence_words" ADD CONSTRAINT "sentence_words_word_id_words_id_fk"
 ALTER TABLE "sentence_words" ADD CONSTRAINT "sentence_words_sentence_fk" FOREIGN KEY ("lesson_id","sentence_id") REFERENCES "public"."sentences"("lesson_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sentences" ADD CONSTRAINT "sentences_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "words" ADD CONSTRAINT "words_level_id_levels_id_fk" FOREIGN KEY ("level_id") REFERENCES "public"."levels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diplomas" ADD CONSTRAINT "diplomas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_sittings" ADD CONSTRAINT "exam_sittings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facts" ADD CONSTRAINT "facts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handwriting_attempts" ADD CONSTRAINT "handwriting_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "learner_summaries" ADD CONSTRAINT "learner_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -246,7 +287,9 @@ CREATE INDEX "sentence_words_word_index" ON "sentence_words" USING btree ("word_
 CREATE INDEX "sentences_id_index" ON "sentences" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "words_level_index" ON "words" USING btree ("level_id","course_order");--> statement-breakpoint
 CREATE INDEX "entitlement_periods_user_index" ON "entitlement_periods" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "exam_sittings_user_index" ON "exam_sittings" USING btree ("user_id","level_id","started_at");--> statement-breakpoint
 CREATE INDEX "ranking_entries_order_index" ON "ranking_entries" USING btree ("board","sort_key","reached_at","user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "facts_word_index" ON "facts" USING btree ("user_id","word_id") WHERE word_id is not null;--> statement-breakpoint
 CREATE INDEX "lesson_progress_revision_index" ON "lesson_progress" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "review_cards_revision_index" ON "review_cards" USING btree ("user_id","revision");--> statement-breakpoint

@@ -1,7 +1,9 @@
 import { eq } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import type { ServerContext } from "../context";
+import { diplomas } from "../diplomas/tables";
 import { entitlementPeriods } from "../entitlements/tables";
+import { exportSittings } from "../exams/exportSittings";
 import {
   facts,
   handwritingAttempts,
@@ -16,6 +18,7 @@ import type { UserRow } from "../users/tables";
 
 /** Listed by name, so that a table of credentials or answer keys is never exported by accident. */
 const EXPORTED_TABLES: Record<string, PgTable & { userId: PgColumn }> = {
+  diplomas,
   entitlementPeriods,
   facts,
   handwritingAttempts,
@@ -33,6 +36,7 @@ export async function exportUserData(
   const data: Record<string, unknown> = {
     exportedAt: context.clock.now().toISOString(),
     ...(await getAccount(context, user)),
+    examSittings: await exportSittings(context.database, user.id),
   };
   for (const [name, table] of Object.entries(EXPORTED_TABLES)) {
     data[name] = await context.database.select().from(table).where(eq(table.userId, user.id));

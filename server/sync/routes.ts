@@ -3,6 +3,7 @@ import { preferencesSchema } from "@tonada/core/contract/user";
 import type { FastifyInstance } from "fastify";
 import { ApiError } from "../http/ApiError";
 import { registerEndpoint } from "../http/registerEndpoint";
+import { refreshSubscriptions } from "../purchases/refreshSubscriptions";
 import { applyItems } from "./applyItems";
 import { lockLearner, readLearnerState, type LockedLearner } from "./learnerState";
 import { updateLearner } from "./updateLearner";
@@ -32,6 +33,7 @@ export function registerSyncRoutes(app: FastifyInstance): void {
     if (body.userId !== undefined && body.userId !== user.id) {
       throw new ApiError(409, "wrong_account", "Estos avances son de otra cuenta.");
     }
+    if (body.items.length > 0) await refreshSubscriptions(app.context, user.id);
     return database.transaction(async (transaction) =>
       syncLearner(await lockLearner(transaction, user.id), body, clock.now()),
     );

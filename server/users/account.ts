@@ -11,6 +11,7 @@ import {
   moveToCountryBoards,
   updateRankingBuckets,
 } from "../leaderboards/rankingEntries";
+import { refreshSubscriptions } from "../purchases/refreshSubscriptions";
 import { lockUser } from "./lockUser";
 import { users, type UserRow } from "./tables";
 
@@ -37,14 +38,12 @@ export function serializeUser(row: UserRow, now: Date): User {
   };
 }
 
-export async function getAccount(
-  { database, clock }: ServerContext,
-  user: UserRow,
-): Promise<Account> {
-  const now = clock.now();
+export async function getAccount(context: ServerContext, user: UserRow): Promise<Account> {
+  await refreshSubscriptions(context, user.id);
+  const now = context.clock.now();
   return {
     user: serializeUser(user, now),
-    entitlement: await getEntitlement(database, user.id, now),
+    entitlement: await getEntitlement(context.database, user.id, now),
   };
 }
 

@@ -14,6 +14,12 @@ export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
 }
 
+/** Whether the same request may succeed later. */
+export function isTemporaryError(error: unknown): boolean {
+  const status = getErrorStatus(error) ?? 0;
+  return isNetworkError(error) || status === 408 || status === 429 || status >= 500;
+}
+
 /** A Spanish sentence for the user. */
 export function getErrorMessage(error: unknown): string {
   if (isNetworkError(error)) return i18n.t("common.networkError");

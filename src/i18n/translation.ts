@@ -5,6 +5,8 @@ import { course } from "./es/course";
 import { credits } from "./es/credits";
 import { dictionary } from "./es/dictionary";
 import { downloads } from "./es/downloads";
+import { diploma } from "./es/diploma";
+import { exam } from "./es/exam";
 import { games } from "./es/games";
 import { handwriting } from "./es/handwriting";
 import { home } from "./es/home";
@@ -12,6 +14,7 @@ import { leaderboard } from "./es/leaderboard";
 import { lesson } from "./es/lesson";
 import { onboarding } from "./es/onboarding";
 import { phonetics } from "./es/phonetics";
+import { premium } from "./es/premium";
 import { profile } from "./es/profile";
 import { reminders } from "./es/reminders";
 import { review } from "./es/review";
@@ -28,6 +31,8 @@ export const translation = {
   credits,
   dictionary,
   downloads,
+  diploma,
+  exam,
   games,
   handwriting,
   home,
@@ -35,6 +40,7 @@ export const translation = {
   lesson,
   onboarding,
   phonetics,
+  premium,
   profile,
   pronunciation,
   reminders,

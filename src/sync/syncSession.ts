@@ -4,6 +4,7 @@ import { EMPTY_LEARNER_STATE } from "@tonada/core/rules/learnerState";
 import { useEffect } from "react";
 import { create } from "zustand";
 import { callEndpoint } from "@/src/api/client";
+import { invalidateExamOverviews } from "@/src/api/exams";
 import { invalidateLeaderboards } from "@/src/api/leaderboards";
 import { usePreferences } from "@/src/settings/preferences";
 import { createDocumentStore } from "@/src/storage/createDocumentStore";
@@ -48,7 +49,9 @@ async function startSyncSession(userId: string, signal: AbortSignal): Promise<vo
     if (signal.aborted) return;
     publishState({ hasLastSyncFailed: false });
     if (!queue.hasPendingPreferences) usePreferences.setState(preferences);
-    if (results.length > 0) void invalidateLeaderboards();
+    if (results.length === 0) return;
+    void invalidateLeaderboards();
+    void invalidateExamOverviews();
   }
 
   const queue = await SyncQueue.open({

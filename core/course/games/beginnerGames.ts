@@ -23,7 +23,7 @@ import { buildListeningItem, buildMeaningItem } from "./wordItems";
 const SEQUENCE_LENGTH = 3;
 const MAX_SOUND_SYLLABLES = 2;
 
-function listShortSounds(sounds: readonly Token[]): Token[] {
+export function listShortSounds(sounds: readonly Token[]): Token[] {
   const shortSounds = sounds.filter((sound) => {
     const syllables = listSyllables([sound]);
     return (

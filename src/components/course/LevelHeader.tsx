@@ -3,6 +3,7 @@ import { countDoneLessons } from "@tonada/core/rules/lessonOrder";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { OpenDownloadsButton } from "@/src/components/downloads/OpenDownloadsButton";
+import { ExamLink } from "@/src/components/exam/ExamLink";
 import { AppText } from "@/src/components/kit/AppText";
 import { Icon } from "@/src/components/kit/Icon";
 import { Column, Row } from "@/src/components/kit/Layout";
@@ -46,6 +47,7 @@ export function LevelHeader({ level, isOpen, isLocked, onPress }: LevelHeaderPro
         <ProgressBar fraction={doneCount / lessonCount} accessibilityLabel={progressText} />
       )}
       {isOpen && <OpenDownloadsButton levelId={level.id} />}
+      {isOpen && lessonCount > 0 && <ExamLink levelId={level.id} />}
     </CardSlice>
   );
 }

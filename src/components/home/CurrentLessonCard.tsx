@@ -40,7 +40,10 @@ export function CurrentLessonCard({
         icon={isEmpty ? "book-outline" : "ribbon-outline"}
         title={t(isEmpty ? "common.level" : "course.levelDoneTitle", { levelId })}
         message={t(isEmpty ? "course.emptyLevel" : "course.levelDoneMessage")}
-        action={{ label: t("course.open"), onPress: () => router.navigate("/course") }}
+        action={{
+          label: t(isEmpty ? "course.open" : "exam.open"),
+          onPress: () => router.navigate(isEmpty ? "/course" : `/exam/${levelId}`),
+        }}
       />
     );
   }

@@ -9,7 +9,7 @@ import { AppText } from "@/src/components/kit/AppText";
 import { Button } from "@/src/components/kit/Button";
 import { ErrorText } from "@/src/components/kit/ErrorText";
 import { Card } from "@/src/components/kit/Surface";
-import { exportJsonFile } from "@/src/files/exportJsonFile";
+import { exportFile } from "@/src/files/outgoingFiles";
 import { syncNow } from "@/src/sync/syncSession";
 
 /** Years of study are tens of megabytes. */
@@ -17,10 +17,8 @@ const EXPORT_TIMEOUT_MS = 120_000;
 
 async function exportData(fileName: string): Promise<void> {
   await syncNow();
-  await exportJsonFile(
-    fileName,
-    await callEndpoint(exportDataEndpoint, {}, { timeout: EXPORT_TIMEOUT_MS }),
-  );
+  const data = await callEndpoint(exportDataEndpoint, {}, { timeout: EXPORT_TIMEOUT_MS });
+  await exportFile({ name: fileName, mimeType: "application/json", content: JSON.stringify(data) });
 }
 
 export function DataCard(): ReactNode {

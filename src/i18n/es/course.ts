@@ -12,7 +12,7 @@ export const course = {
   lockedLevelLabel: "HSK {{levelId}}: {{title}}. Necesita Premium",
   emptyLevel: "Este nivel todavía no tiene lecciones. Mientras tanto, abre otro.",
   levelDoneTitle: "¡Terminaste las lecciones de HSK {{levelId}}!",
-  levelDoneMessage: "En Curso puedes repetir cualquiera o pasar al nivel siguiente.",
+  levelDoneMessage: "El examen del nivel te da el diploma. En Curso te espera el nivel siguiente.",
   lessonLabel: "Lección {{order}}: {{title}}. {{status}}",
   statuses: {
     locked: "Bloqueada",

@@ -23,6 +23,7 @@ import { Column } from "@/src/components/kit/Layout";
 import { PageHeader } from "@/src/components/kit/PageHeader";
 import { QueryView } from "@/src/components/kit/QueryView";
 import { ScreenFrame } from "@/src/components/kit/Screen";
+import { openPaywall } from "@/src/components/premium/openPaywall";
 import { useLearnerState } from "@/src/sync/useLearnerState";
 import { useNow } from "@/src/clock/useNow";
 
@@ -59,7 +60,9 @@ export function CourseScreen(): ReactNode {
           level={row.level}
           isOpen={id === openLevelId}
           isLocked={isLocked}
-          onPress={() => setSelection({ levelId: id, isOpen: id !== openLevelId })}
+          onPress={() =>
+            isLocked ? openPaywall(id) : setSelection({ levelId: id, isOpen: id !== openLevelId })
+          }
         />
       );
     }

@@ -15,6 +15,7 @@ import { PageHeader } from "@/src/components/kit/PageHeader";
 import { QueryView } from "@/src/components/kit/QueryView";
 import { Screen } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
+import { PremiumOfferCard } from "@/src/components/premium/PremiumOfferCard";
 import { DueReviewsCard } from "@/src/components/review/DueReviewsCard";
 import { NewRewardsCard } from "@/src/components/rewards/NewRewardsCard";
 import { PendingSyncNotice } from "@/src/components/sync/PendingSyncNotice";
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactNode {
           <PendingSyncNotice />
           <NewRewardsCard />
           <DueReviewsCard />
+          <PremiumOfferCard />
           <QueryView query={lessonList}>
             {(lessons) => <CurrentLessonCard levelId={levelId} lessons={lessons} />}
           </QueryView>

@@ -10,6 +10,7 @@ import { Screen } from "@/src/components/kit/Screen";
 import { StatusCard } from "@/src/components/kit/StatusCard";
 import { TopBar } from "@/src/components/kit/TopBar";
 import { RecordedLesson } from "@/src/components/lesson/RecordedLesson";
+import { PremiumGate } from "@/src/components/premium/PremiumGate";
 
 function LoadedLesson({ bundle }: { bundle: LessonBundle }): ReactNode {
   const { t } = useTranslation();
@@ -42,11 +43,15 @@ export function LessonScreen(): ReactNode {
     refetchOnReconnect: false,
   });
 
-  if (query.data)
-    return <LoadedLesson key={`${id}/${query.data.lesson.version}`} bundle={query.data} />;
   return (
-    <Screen header={<TopBar exit="close" />} isCentered>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <PremiumGate levelId={query.data?.lesson.levelId} error={query.error}>
+      {query.data ? (
+        <LoadedLesson key={`${id}/${query.data.lesson.version}`} bundle={query.data} />
+      ) : (
+        <Screen header={<TopBar exit="close" />} isCentered>
+          <QueryView query={query}>{() => null}</QueryView>
+        </Screen>
+      )}
+    </PremiumGate>
   );
 }

@@ -3,12 +3,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useAccount } from "@/src/api/account";
+import { DiplomasCard } from "@/src/components/diploma/DiplomasCard";
 import { Button } from "@/src/components/kit/Button";
 import { LinkList, type LinkItem } from "@/src/components/kit/LinkList";
 import { PageHeader } from "@/src/components/kit/PageHeader";
 import { Screen } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
 import { ThemeChoice } from "@/src/components/preferences/ThemeChoice";
+import { SubscriptionCard } from "@/src/components/premium/SubscriptionCard";
 import { IdentityCard } from "@/src/components/profile/IdentityCard";
 import { StudyCounts } from "@/src/components/profile/StudyCounts";
 import { BadgesCard } from "@/src/components/rewards/BadgesCard";
@@ -50,9 +52,11 @@ export function ProfileScreen(): ReactNode {
     <Screen>
       <PageHeader title={t("common.tabs.profile")} />
       <IdentityCard />
+      <SubscriptionCard />
       <RankCard />
       <StudyCounts />
       <BadgesCard />
+      <DiplomasCard />
       <Card>
         <ThemeChoice />
       </Card>

@@ -1,0 +1,1 @@
+export { DiplomaScreen as default } from "@/src/screens/mobile/DiplomaScreen";

@@ -1,0 +1,1 @@
+export { ExamSittingScreen as default } from "@/src/screens/mobile/ExamSittingScreen";

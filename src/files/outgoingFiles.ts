@@ -1,0 +1,32 @@
+import { File, Paths } from "expo-file-system";
+import { printAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import type { OutgoingFile } from "./OutgoingFile";
+
+const TYPE_IDENTIFIERS = { "application/json": "public.json", "application/pdf": "com.adobe.pdf" };
+
+/** What `exportFile` does on this platform, for the label of its button. */
+export const EXPORT_METHOD: "share" | "download" = "share";
+
+/** The file is not deleted afterwards, because on Android the receiving app may read it later. */
+function writeCacheFile({ name, content }: OutgoingFile): string {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  return file.uri;
+}
+
+/** Hands `file` to the user through the system's share sheet. */
+export async function exportFile(file: OutgoingFile): Promise<void> {
+  const { mimeType } = file;
+  await shareAsync(writeCacheFile(file), { mimeType, UTI: TYPE_IDENTIFIERS[mimeType] });
+}
+
+export async function printPdf(file: OutgoingFile): Promise<void> {
+  try {
+    await printAsync({ uri: writeCacheFile(file) });
+  } catch (error) {
+    // iOS rejects with this code when the user closes the dialog without printing.
+    if ((error as { code?: string }).code !== "ERR_PRINT_INCOMPLETE") throw error;
+  }
+}
