@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 
-export const hanziSchema = z.string().regex(/^[^\0-\u2e7f]$/u, "Escribe un solo carácter chino.");
+export const hanziSchema = z
+  .string()
+  .regex(/^[^\0-\u2e7f\p{Cs}]$/u, "Escribe un solo carácter chino.");
 
 /** `[x, y]` on a 1024 grid with y down. */
 export const pointSchema = z.tuple([z.number(), z.number()]);

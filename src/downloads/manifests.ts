@@ -38,11 +38,15 @@ function publishManifests(manifests: Manifest[]): void {
 }
 
 /** Runs one change at a time, so that a removal never takes the files of a download in progress. */
-export function changeDownloads(change: () => Promise<void>): Promise<void> {
+export function changeDownloads<Result>(change: () => Promise<Result>): Promise<Result> {
   return runExclusively(async () => {
     if (!areManifestsLoaded) await loadManifests();
-    await change();
+    return change();
   });
+}
+
+export function listManifests(): Promise<Manifest[]> {
+  return changeDownloads(async () => Object.values(useManifests.getState()));
 }
 
 /** Call it inside `changeDownloads`. */

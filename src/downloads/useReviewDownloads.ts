@@ -4,7 +4,14 @@ import { addDays } from "date-fns/addDays";
 import { useToday } from "@/src/clock/useNow";
 import { useSyncStore } from "@/src/sync/syncSession";
 import { fetchWordResources } from "./fetchResources";
-import { changeDownloads, removeDownloads, saveManifest, useManifests } from "./manifests";
+import {
+  changeDownloads,
+  listManifests,
+  removeDownloads,
+  saveManifest,
+  useManifests,
+  type Manifest,
+} from "./manifests";
 
 /** A card that is due within this many days is kept on the device. */
 const LOOKAHEAD_DAYS = 14;
@@ -21,7 +28,9 @@ async function updateReviewDownloads(signal: AbortSignal): Promise<number> {
   const wordIds = new Set(
     listDueCards(cards, addDays(new Date(), LOOKAHEAD_DAYS)).map(({ wordId }) => wordId),
   );
-  await removeDownloads(({ id, lesson }) => lesson === null && !wordIds.has(id));
+  const isObsolete = ({ id, lesson }: Manifest): boolean => lesson === null && !wordIds.has(id);
+  // A removal lists every stored file, so it runs only when there is something to remove.
+  if ((await listManifests()).some(isObsolete)) await removeDownloads(isObsolete);
   for (const wordId of wordIds) {
     if (signal.aborted) break;
     await changeDownloads(() => downloadMissingWord(wordId));

@@ -24,6 +24,8 @@ const ACTIONS = {
 
 interface DownloadRowProps {
   title: string;
+  /** Drawn instead of `title`. */
+  children?: ReactNode;
   lessons: readonly DownloadableLesson[];
 }
 
@@ -44,7 +46,7 @@ function useStatusText(lessons: readonly DownloadableLesson[], status: DownloadS
 }
 
 /** A lesson, a unit or a level, with its size and the buttons to download or remove it. */
-export function DownloadRow({ title, lessons }: DownloadRowProps): ReactNode {
+export function DownloadRow({ title, children, lessons }: DownloadRowProps): ReactNode {
   const { t } = useTranslation();
   const status = useDownloadStatus(lessons);
   const statusText = useStatusText(lessons, status);
@@ -53,7 +55,7 @@ export function DownloadRow({ title, lessons }: DownloadRowProps): ReactNode {
     <Column gap="small">
       <Row gap="small">
         <Column gap="tight" grows>
-          <AppText variant="strong">{title}</AppText>
+          {children ?? <AppText variant="strong">{title}</AppText>}
           <AppText variant="small" color={phase === "downloaded" ? "success" : undefined}>
             {statusText}
           </AppText>

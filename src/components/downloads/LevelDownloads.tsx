@@ -7,12 +7,12 @@ import { useTranslation } from "react-i18next";
 import { useAccount } from "@/src/api/account";
 import { getLessonListQuery } from "@/src/api/lessons";
 import { useNow } from "@/src/clock/useNow";
+import { LessonTitle, useLessonTitle } from "@/src/components/course/LessonTitle";
 import { AppText } from "@/src/components/kit/AppText";
 import { LinkList } from "@/src/components/kit/LinkList";
 import { QueryView } from "@/src/components/kit/QueryView";
 import { Card } from "@/src/components/kit/Surface";
 import { useManifests } from "@/src/downloads/manifests";
-import { usePreferences } from "@/src/settings/preferences";
 import { buildDownloadLink, type DownloadScope } from "./downloadLinks";
 import { DownloadRow } from "./DownloadRow";
 
@@ -39,20 +39,21 @@ function UnitLinks({ lessons }: { lessons: LessonSummary[] }): ReactNode {
   );
 }
 
+function LessonDownloadRow({ lesson }: { lesson: LessonSummary }): ReactNode {
+  return (
+    <DownloadRow title={`${lesson.order}. ${useLessonTitle(lesson)}`} lessons={[lesson]}>
+      <LessonTitle lesson={lesson} variant="strong" />
+    </DownloadRow>
+  );
+}
+
 function LessonRows({ lessons }: { lessons: LessonSummary[] }): ReactNode {
   const { t } = useTranslation();
-  const titleField = usePreferences(({ script }) =>
-    script === "simplified" ? "title" : "traditionalTitle",
-  );
   return (
     <Card>
       <AppText variant="label">{t("downloads.lessons")}</AppText>
       {lessons.map((lesson) => (
-        <DownloadRow
-          key={lesson.id}
-          title={`${lesson.order}. ${lesson[titleField]}`}
-          lessons={[lesson]}
-        />
+        <LessonDownloadRow key={lesson.id} lesson={lesson} />
       ))}
     </Card>
   );

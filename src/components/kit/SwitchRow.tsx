@@ -1,10 +1,14 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, Switch } from "react-native";
+import { LIGHT_COLORS } from "@/constants/colors";
 import { GAPS, MIN_TARGET_SIZE } from "@/constants/layout";
 import { useColors } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
 import { Row } from "./Layout";
 import { Panel } from "./Surface";
+
+// White in both themes. react-native-web reads `activeThumbColor` while the switch is on.
+const THUMB_COLORS = { thumbColor: LIGHT_COLORS.card, activeThumbColor: LIGHT_COLORS.card };
 
 interface SwitchRowProps {
   label: string;
@@ -15,8 +19,6 @@ interface SwitchRowProps {
 
 export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactNode {
   const colors = useColors();
-  // react-native-web reads `activeThumbColor` while the switch is on.
-  const thumbColors = { thumbColor: colors.card, activeThumbColor: colors.card };
   return (
     <Panel>
       <Row>
@@ -33,9 +35,9 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
           aria-label={label}
           value={isOn}
           onValueChange={onChange}
-          trackColor={{ false: colors.label, true: colors.primary }}
-          ios_backgroundColor={colors.label}
-          {...thumbColors}
+          trackColor={{ false: LIGHT_COLORS.label, true: colors.success }}
+          ios_backgroundColor={LIGHT_COLORS.label}
+          {...THUMB_COLORS}
         />
       </Row>
     </Panel>

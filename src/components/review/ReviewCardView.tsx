@@ -19,13 +19,16 @@ interface ReviewCardViewProps extends ReviewQueueEntry {
 
 function AnswerActions({ card, isRepeat, session }: ReviewCardViewProps): ReactNode {
   const { t } = useTranslation();
-  if (!isRepeat) return <RatingGrid card={card} onRate={session.rateCard} />;
   return (
     <>
       <AppText variant="small" isCentered>
-        {t("review.repeatNote")}
+        {t(isRepeat ? "review.repeatNote" : "review.ratingPrompt")}
       </AppText>
-      <Button label={t("common.continue")} onPress={session.skipCard} />
+      {isRepeat ? (
+        <Button label={t("common.continue")} onPress={session.skipCard} />
+      ) : (
+        <RatingGrid card={card} onRate={session.rateCard} />
+      )}
     </>
   );
 }
