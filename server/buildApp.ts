@@ -30,6 +30,7 @@ export async function buildApp(
   app.decorate("endpoints", []);
   app.decorateRequest("user", null);
   app.setErrorHandler(handleError);
+  app.addHook("onClose", () => context.speechPool.close());
 
   await registerPlugins(app);
   if (WEB_DIRECTORY) await registerWebApp(app, WEB_DIRECTORY);

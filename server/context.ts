@@ -2,6 +2,7 @@ import { openDatabase, type Database } from "./database/database";
 import { createSmtpMailer, type Mailer } from "./mail/mailer";
 import { MediaStore } from "./media/MediaStore";
 import type { PurchaseVerifier } from "./purchases/PurchaseVerifier";
+import { SpeechPool } from "./pronunciation/SpeechPool";
 import type { Settings } from "./settings";
 
 export interface Clock {
@@ -16,6 +17,7 @@ export interface ServerContext {
   mediaStore: MediaStore;
   /** Null without a store adapter, in which case every purchase is refused. */
   purchaseVerifier: PurchaseVerifier | null;
+  speechPool: SpeechPool;
   clock: Clock;
 }
 
@@ -26,6 +28,7 @@ export function createContext(settings: Settings): ServerContext {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     mediaStore: new MediaStore(settings.MEDIA_DIRECTORY),
     purchaseVerifier: null,
+    speechPool: new SpeechPool(settings.SCORER_THREAD_COUNT),
     clock: { now: () => new Date() },
   };
 }

@@ -8,6 +8,7 @@ import { registerLeaderboardRoutes } from "./leaderboards/routes";
 import { registerMediaRoutes } from "./media/routes";
 import { registerProfileRoutes } from "./profile/routes";
 import { registerPurchaseRoutes } from "./purchases/routes";
+import { registerPronunciationRoutes } from "./pronunciation/routes";
 import { registerSyncRoutes } from "./sync/routes";
 import { registerUserRoutes } from "./users/routes";
 
@@ -21,6 +22,7 @@ export function registerRoutes(app: FastifyInstance): void {
   registerPurchaseRoutes(app);
   registerExamRoutes(app);
   registerDiplomaRoutes(app);
+  registerPronunciationRoutes(app);
   registerMediaRoutes(app);
   registerCourseRoutes(app);
 }

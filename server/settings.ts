@@ -31,6 +31,7 @@ export const settingsSchema = z.object({
   CORS_ORIGINS: listSchema.pipe(z.array(z.url())).default([]),
   TRUSTED_PROXIES: listSchema.default([]),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+  SCORER_THREAD_COUNT: z.coerce.number().int().min(1).default(2),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   MEDIA_DIRECTORY: directorySchema.prefault(".data/media"),
   COURSE_DIRECTORY: directorySchema.prefault("course"),

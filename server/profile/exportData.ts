@@ -4,6 +4,7 @@ import type { ServerContext } from "../context";
 import { diplomas } from "../diplomas/tables";
 import { entitlementPeriods } from "../entitlements/tables";
 import { exportSittings } from "../exams/exportSittings";
+import { pronunciationAttempts } from "../pronunciation/tables";
 import {
   facts,
   handwritingAttempts,
@@ -24,6 +25,7 @@ const EXPORTED_TABLES: Record<string, PgTable & { userId: PgColumn }> = {
   handwritingAttempts,
   learnerSummaries,
   lessonProgress,
+  pronunciationAttempts,
   reviewCards,
   studyDays,
   xpEvents,

@@ -27,3 +27,14 @@ export function getSyllableSourcePath(syllableKey: string): string {
   // The collection spells this one syllable with `v`.
   return `audio-cmn/64k/syllabs/cmn-${syllableKey === "ju4" ? "jv4" : syllableKey}.mp3`;
 }
+
+/** Each speaker's median pitch over their whole collection, by the directory of their files. */
+const SPEAKER_PITCHES_HZ: Record<string, number> = {
+  "audio-cmn/64k/hsk": 251,
+  "audio-cmn/64k/syllabs": 228,
+  "yali-voice/wav-syllables": 270,
+};
+
+export function getSpeakerPitchHz(sourcePath: string): number | undefined {
+  return SPEAKER_PITCHES_HZ[sourcePath.slice(0, sourcePath.lastIndexOf("/"))];
+}

@@ -1,0 +1,34 @@
+import { parseSyllables } from "@tonada/core/chinese/syllable";
+import type { Cue } from "@tonada/core/contract/media";
+import { decodeSpeech, SAMPLE_RATE } from "./audio/decodeSpeech";
+import { runAcousticModel } from "./model/runAcousticModel";
+import type { SpeechInput } from "./scoreRecording";
+import { findCues } from "./scoring/findCues";
+
+export interface AlignmentInput extends SpeechInput {
+  /** Where the Mandarin starts, such as the end of a video's Spanish segment. */
+  startSec?: number;
+}
+
+/** The model's memory use grows with the square of the duration. */
+const MAX_SEARCH_SEC = 40;
+
+/**
+ * Returns one cue a syllable for each time that `pinyin` is spoken, timed from the file's start.
+ * Empty when the file has no audio or says something else.
+ */
+export async function alignRecording({
+  content,
+  pinyin,
+  startSec = 0,
+}: AlignmentInput): Promise<Cue[]> {
+  const decoded = await decodeSpeech(content, startSec + MAX_SEARCH_SEC);
+  const samples = decoded.slice(Math.round(startSec * SAMPLE_RATE));
+  if (samples.length === 0) return [];
+  const addOffset = (timeSec: number): number => Math.round(1000 * (startSec + timeSec)) / 1000;
+  return findCues(await runAcousticModel(samples), parseSyllables(pinyin)).map((cue) => ({
+    ...cue,
+    startSec: addOffset(cue.startSec),
+    endSec: addOffset(cue.endSec),
+  }));
+}

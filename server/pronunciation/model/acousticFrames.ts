@@ -1,0 +1,44 @@
+import classes from "./classes.json";
+
+export const FRAMES_PER_SEC = 50;
+
+export type OutputName = keyof typeof classes;
+
+/** The class names of each output, in the model's column order. Tones are "1" to "5". */
+export const CLASS_NAMES: Record<OutputName, readonly string[]> = classes;
+
+/** For each frame: where it is in its syllable (`state`), and that syllable's three parts. */
+export interface AcousticFrames {
+  frameCount: number;
+  /** Row-major, one row a frame and one column a class. */
+  logProbabilities: Record<OutputName, Float32Array>;
+  /** 0 where there is no voice. */
+  pitchHz: Float32Array;
+}
+
+/** From `startFrame` up to, but not including, `endFrame`. */
+export interface FrameRange {
+  startFrame: number;
+  endFrame: number;
+}
+
+export function getDurationSec({ startFrame, endFrame }: FrameRange): number {
+  return (endFrame - startFrame) / FRAMES_PER_SEC;
+}
+
+export function getTimeRange(range: FrameRange): { startSec: number; endSec: number } {
+  return { startSec: range.startFrame / FRAMES_PER_SEC, endSec: range.endFrame / FRAMES_PER_SEC };
+}
+
+/** Returns a function from a frame index to the log probability of `className`. */
+export function createClassReader(
+  frames: AcousticFrames,
+  output: OutputName,
+  className: string,
+): (frame: number) => number {
+  const values = frames.logProbabilities[output];
+  const classCount = CLASS_NAMES[output].length;
+  const column = CLASS_NAMES[output].indexOf(className);
+  if (column < 0) throw new Error(`Output "${output}" has no class "${className}"`);
+  return (frame) => values[frame * classCount + column] ?? -Infinity;
+}
