@@ -148,6 +148,21 @@ CREATE TABLE "ranking_entries" (
 	CONSTRAINT "ranking_entries_pk" PRIMARY KEY("user_id","board")
 );
 --> statement-breakpoint
+CREATE TABLE "pronunciation_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"target_text" text NOT NULL,
+	"file_name" text NOT NULL,
+	"syllable_scores" json NOT NULL,
+	"overall" integer NOT NULL,
+	"user_pitch" json NOT NULL,
+	"native_pitch" json NOT NULL,
+	"native_pitch_source" text NOT NULL,
+	"coach_text" text NOT NULL,
+	"corrections" json NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -273,6 +288,7 @@ ALTER TABLE "diplomas" ADD CONSTRAINT "diplomas_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_sittings" ADD CONSTRAINT "exam_sittings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pronunciation_attempts" ADD CONSTRAINT "pronunciation_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facts" ADD CONSTRAINT "facts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handwriting_attempts" ADD CONSTRAINT "handwriting_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +305,7 @@ CREATE INDEX "words_level_index" ON "words" USING btree ("level_id","course_orde
 CREATE INDEX "entitlement_periods_user_index" ON "entitlement_periods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "exam_sittings_user_index" ON "exam_sittings" USING btree ("user_id","level_id","started_at");--> statement-breakpoint
 CREATE INDEX "ranking_entries_order_index" ON "ranking_entries" USING btree ("board","sort_key","reached_at","user_id");--> statement-breakpoint
+CREATE INDEX "pronunciation_attempts_user_index" ON "pronunciation_attempts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "facts_word_index" ON "facts" USING btree ("user_id","word_id") WHERE word_id is not null;--> statement-breakpoint
 CREATE INDEX "lesson_progress_revision_index" ON "lesson_progress" USING btree ("user_id","revision");--> statement-breakpoint
