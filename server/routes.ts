@@ -3,12 +3,14 @@ import { registerAuthRoutes } from "./auth/routes";
 import { registerCourseRoutes } from "./course/routes";
 import { registerDiplomaRoutes } from "./diplomas/routes";
 import { registerExamRoutes } from "./exams/routes";
+import { registerEditorRoutes } from "./editor/routes";
 import { registerServiceRoutes } from "./http/routes";
 import { registerLeaderboardRoutes } from "./leaderboards/routes";
 import { registerMediaRoutes } from "./media/routes";
 import { registerProfileRoutes } from "./profile/routes";
 import { registerPurchaseRoutes } from "./purchases/routes";
 import { registerPronunciationRoutes } from "./pronunciation/routes";
+import { registerReportRoutes } from "./reports/routes";
 import { registerSyncRoutes } from "./sync/routes";
 import { registerUserRoutes } from "./users/routes";
 
@@ -25,4 +27,6 @@ export function registerRoutes(app: FastifyInstance): void {
   registerPronunciationRoutes(app);
   registerMediaRoutes(app);
   registerCourseRoutes(app);
+  registerReportRoutes(app);
+  registerEditorRoutes(app);
 }

@@ -1,7 +1,10 @@
-import type { Character, Point } from "@tonada/core/contract/character";
+import type { Character, Point, Stroke } from "@tonada/core/contract/character";
+import { eq } from "drizzle-orm";
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
+import type { Queryable } from "../database/database";
+import { characters } from "./tables";
 
 interface HanziWriterCharacter {
   strokes: string[];
@@ -34,15 +37,26 @@ async function readSourceCharacter(hanzi: string): Promise<HanziWriterCharacter 
   }
 }
 
-/** `hanzi` must match `hanziSchema`. Null when there is no stroke data for it. */
-export async function findCharacter(hanzi: string): Promise<Character | null> {
-  const source = await readSourceCharacter(hanzi);
-  if (!source) return null;
-  const strokes = source.strokes.map((svgPath, index) => ({
+export function convertStrokes(source: HanziWriterCharacter): Stroke[] {
+  return source.strokes.map((svgPath, index) => ({
     path: flipPath(svgPath),
     medianPoints: (source.medians[index] ?? []).map(([x, y]): Point => [x, SOURCE_TOP_Y - y]),
   }));
-  return { hanzi, strokes };
+}
+
+/** `hanzi` must match `hanziSchema`. Null when there is no stroke data for it. */
+export async function findCharacter(hanzi: string): Promise<Character | null> {
+  const source = await readSourceCharacter(hanzi);
+  return source && { hanzi, strokes: convertStrokes(source) };
+}
+
+/** Like `findCharacter`, with the editors' corrections. */
+export async function findPublishedCharacter(
+  database: Queryable,
+  hanzi: string,
+): Promise<Character | null> {
+  const [corrected] = await database.select().from(characters).where(eq(characters.hanzi, hanzi));
+  return corrected ?? findCharacter(hanzi);
 }
 
 /** Characters without stroke data are absent from the result. */

@@ -15,7 +15,10 @@ import { findWordRows, serializeWords } from "./words";
 const MAX_EXAMPLE_SENTENCES = 4;
 const MAX_WORDS_PER_TONE = 6;
 
-async function listExampleSentences(database: Queryable, wordId: string): Promise<Sentence[]> {
+export async function listExampleSentences(
+  database: Queryable,
+  wordId: string,
+): Promise<Sentence[]> {
   const rows = await database
     .select({ id: sentences.id, tokens: sentences.tokens, spanish: sentences.spanish })
     .from(sentenceWords)
@@ -55,7 +58,7 @@ export async function getSyllableEntry(
   const rows = await database
     .select()
     .from(words)
-    .where(sql`${words.pinyinNumbered} ~* ${`(^| )${base}[1-5]`}`)
+    .where(and(eq(words.published, true), sql`${words.pinyinNumbered} ~* ${`(^| )${base}[1-5]`}`))
     .orderBy(words.courseOrder);
   const exampleRows = TONES.flatMap((tone) =>
     rows

@@ -10,7 +10,7 @@ import type { FastifyInstance } from "fastify";
 import { requireLevelAccess } from "../entitlements/entitlements";
 import { ApiError } from "../http/ApiError";
 import { registerEndpoint } from "../http/registerEndpoint";
-import { findCharacter } from "./characters";
+import { findPublishedCharacter } from "./characters";
 import { getDictionaryEntry, getSyllableEntry } from "./dictionary";
 import { buildLessonBundle } from "./lessonBundle";
 import { getPublishedLesson, listPublishedLessons } from "./lessons";
@@ -45,7 +45,7 @@ export function registerCourseRoutes(app: FastifyInstance): void {
   );
 
   registerEndpoint(app, getCharacterEndpoint, async ({ params }) => {
-    const character = await findCharacter(params.hanzi);
+    const character = await findPublishedCharacter(database, params.hanzi);
     if (character) return character;
     throw new ApiError(404, "character_not_found", "No tenemos los trazos de este carácter.");
   });

@@ -1,3 +1,4 @@
+import type { Stroke } from "@tonada/core/contract/character";
 import type { LessonContent, Skill } from "@tonada/core/contract/lesson";
 import type { Cue } from "@tonada/core/contract/media";
 import type { RichText, Token } from "@tonada/core/contract/text";
@@ -57,6 +58,8 @@ export const words = pgTable(
     /** Null for an extra, and for a word that was removed from the course files. */
     levelId: integer().references(() => levels.id),
     courseOrder: integer().notNull(),
+    /** False after a withdrawal. The word is then in no list, and its dictionary card stays open. */
+    published: boolean().notNull().default(true),
   },
   (table) => [index("words_level_index").on(table.levelId, table.courseOrder)],
 );
@@ -145,6 +148,12 @@ export const sentenceWords = pgTable(
     index("sentence_words_word_index").on(table.wordId, table.exampleRank),
   ],
 );
+
+/** Strokes that an editor imported or corrected. They take precedence over hanzi-writer-data. */
+export const characters = pgTable("characters", {
+  hanzi: text().primaryKey(),
+  strokes: jsonb().$type<Stroke[]>().notNull(),
+});
 
 export const recordings = pgTable("recordings", {
   /** A sentence id, or a word or syllable key of `core/chinese/playbackPlan`. */

@@ -1,6 +1,6 @@
 import { getWordRecordingKey } from "@tonada/core/chinese/playbackPlan";
 import type { Word } from "@tonada/core/contract/word";
-import { and, eq, ilike, or, sql } from "drizzle-orm";
+import { and, eq, ilike, or, sql, type SQL } from "drizzle-orm";
 import type { Queryable } from "../database/database";
 import { equalsAny } from "../database/queries";
 import { findRecordings } from "./recordings";
@@ -39,12 +39,17 @@ export async function findWordRows(database: Queryable, ids: Iterable<string>): 
     .orderBy(words.courseOrder);
 }
 
+function isListed(levelId: number | undefined): SQL | undefined {
+  const isInLevel = levelId === undefined ? undefined : eq(words.levelId, levelId);
+  return and(eq(words.published, true), isInLevel);
+}
+
 /** In course order. Without `levelId`, the whole lexicon with its extras. */
 export async function listWords(database: Queryable, levelId?: number): Promise<Word[]> {
   const rows = await database
     .select()
     .from(words)
-    .where(levelId === undefined ? undefined : eq(words.levelId, levelId))
+    .where(isListed(levelId))
     .orderBy(words.courseOrder);
   return serializeWords(database, rows);
 }
@@ -67,7 +72,7 @@ export async function searchWords(
   const rows = await database
     .select()
     .from(words)
-    .where(and(matchesText, levelId === undefined ? undefined : eq(words.levelId, levelId)))
+    .where(and(matchesText, isListed(levelId)))
     .orderBy(sql`length(${words.simplified})`, words.courseOrder)
     .limit(MAX_SEARCH_RESULTS);
   return serializeWords(database, rows);

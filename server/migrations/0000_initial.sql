@@ -12,6 +12,11 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "characters" (
+	"hanzi" text PRIMARY KEY NOT NULL,
+	"strokes" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "course_loads" (
 	"fingerprint" text PRIMARY KEY NOT NULL,
 	"problem_count" integer NOT NULL,
@@ -90,7 +95,8 @@ CREATE TABLE "words" (
 	"explanation" jsonb NOT NULL,
 	"synonym_ids" jsonb NOT NULL,
 	"level_id" integer,
-	"course_order" integer NOT NULL
+	"course_order" integer NOT NULL,
+	"published" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "diplomas" (
@@ -107,6 +113,30 @@ CREATE TABLE "diplomas" (
 	"time_zone" text NOT NULL,
 	CONSTRAINT "diplomas_serial_unique" UNIQUE("serial"),
 	CONSTRAINT "diplomas_user_level_unique" UNIQUE("user_id","level_id")
+);
+--> statement-breakpoint
+CREATE TABLE "document_revisions" (
+	"kind" text NOT NULL,
+	"document_id" text NOT NULL,
+	"revision" integer NOT NULL,
+	"action" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"changes" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"review_status" text NOT NULL,
+	"editor_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "document_revisions_pk" PRIMARY KEY("kind","document_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"kind" text NOT NULL,
+	"document_id" text NOT NULL,
+	"revision" integer NOT NULL,
+	"draft" jsonb,
+	"review_status" text NOT NULL,
+	"source_hash" text,
+	CONSTRAINT "documents_pk" PRIMARY KEY("kind","document_id")
 );
 --> statement-breakpoint
 CREATE TABLE "entitlement_periods" (
@@ -178,6 +208,22 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"category" text NOT NULL,
+	"comment" text NOT NULL,
+	"lesson_id" uuid,
+	"task_id" uuid,
+	"word_id" uuid,
+	"hanzi" text,
+	"recording_key" text,
+	"status" text DEFAULT 'open' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "reports_recordingKey_unique" UNIQUE("recording_key")
 );
 --> statement-breakpoint
 CREATE TABLE "facts" (
@@ -285,11 +331,15 @@ ALTER TABLE "sentence_words" ADD CONSTRAINT "sentence_words_sentence_fk" FOREIGN
 ALTER TABLE "sentences" ADD CONSTRAINT "sentences_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "words" ADD CONSTRAINT "words_level_id_levels_id_fk" FOREIGN KEY ("level_id") REFERENCES "public"."levels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diplomas" ADD CONSTRAINT "diplomas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_revisions" ADD CONSTRAINT "document_revisions_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlement_periods" ADD CONSTRAINT "entitlement_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_sittings" ADD CONSTRAINT "exam_sittings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ranking_entries" ADD CONSTRAINT "ranking_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pronunciation_attempts" ADD CONSTRAINT "pronunciation_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_word_id_words_id_fk" FOREIGN KEY ("word_id") REFERENCES "public"."words"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facts" ADD CONSTRAINT "facts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handwriting_attempts" ADD CONSTRAINT "handwriting_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "learner_summaries" ADD CONSTRAINT "learner_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -302,11 +352,14 @@ CREATE INDEX "lessons_level_index" ON "lessons" USING btree ("level_id","publish
 CREATE INDEX "sentence_words_word_index" ON "sentence_words" USING btree ("word_id","example_rank");--> statement-breakpoint
 CREATE INDEX "sentences_id_index" ON "sentences" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "words_level_index" ON "words" USING btree ("level_id","course_order");--> statement-breakpoint
+CREATE INDEX "document_revisions_editor_index" ON "document_revisions" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "entitlement_periods_user_index" ON "entitlement_periods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "exam_sittings_user_index" ON "exam_sittings" USING btree ("user_id","level_id","started_at");--> statement-breakpoint
 CREATE INDEX "ranking_entries_order_index" ON "ranking_entries" USING btree ("board","sort_key","reached_at","user_id");--> statement-breakpoint
 CREATE INDEX "pronunciation_attempts_user_index" ON "pronunciation_attempts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reports_status_index" ON "reports" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "reports_user_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "facts_word_index" ON "facts" USING btree ("user_id","word_id") WHERE word_id is not null;--> statement-breakpoint
 CREATE INDEX "lesson_progress_revision_index" ON "lesson_progress" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "review_cards_revision_index" ON "review_cards" USING btree ("user_id","revision");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { diplomas } from "../diplomas/tables";
 import { entitlementPeriods } from "../entitlements/tables";
 import { exportSittings } from "../exams/exportSittings";
 import { pronunciationAttempts } from "../pronunciation/tables";
+import { reports } from "../reports/tables";
 import {
   facts,
   handwritingAttempts,
@@ -26,6 +27,7 @@ const EXPORTED_TABLES: Record<string, PgTable & { userId: PgColumn }> = {
   learnerSummaries,
   lessonProgress,
   pronunciationAttempts,
+  reports,
   reviewCards,
   studyDays,
   xpEvents,

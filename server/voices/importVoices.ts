@@ -5,6 +5,7 @@ import path from "node:path";
 import pMap from "p-map";
 import type { ServerContext } from "../context";
 import { recordings, words } from "../course/tables";
+import { queueDoubtfulSyllables } from "../reports/doubtfulRecordings";
 import { planImport, type ImportTask } from "./planImport";
 import type { VoiceSource } from "./voiceSource";
 
@@ -87,6 +88,7 @@ export async function importVoices(
     },
     { concurrency: CONCURRENCY, signal },
   );
+  await queueDoubtfulSyllables(context.database);
   const importedCount = outcomes.filter(Boolean).length;
   return { importedCount, missingCount: tasks.length - importedCount };
 }

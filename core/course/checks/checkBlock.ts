@@ -1,4 +1,5 @@
 import { listSyllables } from "../../chinese/tokens";
+import type { Token } from "../../contract/text";
 import { MAX_SPOKEN_SYLLABLES } from "../lessons/buildSentenceSpeech";
 import type { NodeResolver } from "../lessons/nodeResolver";
 import type { ReportProblem } from "../parsing/sourceLines";
@@ -33,16 +34,24 @@ function checkKeyUsage(block: SourceNode, report: ReportProblem): void {
   }
 }
 
+export function findSpeechProblem(tokens: readonly Token[]): string | null {
+  const syllableCount = listSyllables(tokens).length;
+  if (syllableCount <= MAX_SPOKEN_SYLLABLES) return null;
+  return `La frase tiene ${syllableCount} sílabas y el máximo es ${MAX_SPOKEN_SYLLABLES}.`;
+}
+
+export function findMeaningsProblem(meanings: string): string | null {
+  if (!/[\p{Script=Han}{]/u.test(meanings)) return null;
+  return "Los significados son opciones de juego: no llevan hanzi ni pinyin.";
+}
+
 export function checkBlock(block: SourceNode, resolver: NodeResolver, report: ReportProblem): void {
   for (const node of listSpokenNodes(block)) {
-    const syllableCount = listSyllables(resolver.resolveTokens(node)).length;
-    if (syllableCount <= MAX_SPOKEN_SYLLABLES) continue;
-    const message = `La frase tiene ${syllableCount} sílabas y el máximo es ${MAX_SPOKEN_SYLLABLES}.`;
-    report(node.location, message);
+    const speechProblem = findSpeechProblem(resolver.resolveTokens(node));
+    if (speechProblem) report(node.location, speechProblem);
   }
   for (const sentence of listSentenceNodes(block)) checkAlternativeOrders(sentence, report);
   checkKeyUsage(block, report);
-  if (block.keyword === "palabra" && /[\p{Script=Han}{]/u.test(getColumn(block, 1))) {
-    report(block.location, "Los significados son opciones de juego: no llevan hanzi ni pinyin.");
-  }
+  const meaningsProblem = block.keyword === "palabra" && findMeaningsProblem(getColumn(block, 1));
+  if (meaningsProblem) report(block.location, meaningsProblem);
 }

@@ -1,3 +1,4 @@
+import type { LessonContent } from "../../contract/lesson";
 import type { CompiledLesson } from "../compiledCourse";
 import { MAX_SPOKEN_SYLLABLES } from "../lessons/buildSentenceSpeech";
 import { listSounds } from "../lessons/collectGameMaterial";
@@ -6,6 +7,10 @@ import { filterNodes, listValues, type LessonSource } from "../parsing/sourceNod
 import { checkLessonContent } from "./checkLessonContent";
 import type { CheckContext } from "./checkSource";
 
+export function lacksSpokenSentence(levelId: number, { steps }: LessonContent): boolean {
+  return levelId > 0 && !steps.some((step) => "sentenceId" in step && step.sentenceId);
+}
+
 export function checkBuiltLesson(
   { levelId, content }: CompiledLesson,
   { location, blocks }: LessonSource,
@@ -13,7 +18,7 @@ export function checkBuiltLesson(
 ): void {
   for (const message of checkLessonContent(content)) report(location, message);
 
-  if (levelId > 0 && !content.steps.some((step) => "sentenceId" in step && step.sentenceId)) {
+  if (lacksSpokenSentence(levelId, content)) {
     report(location, `Falta una frase de hasta ${MAX_SPOKEN_SYLLABLES} sílabas para decir.`);
   }
 

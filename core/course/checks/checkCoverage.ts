@@ -111,14 +111,22 @@ export function checkExtraLabels(words: readonly WordSource[], report: ReportPro
   }
 }
 
+export function listStrokeProblems(
+  text: string,
+  hasStrokes: CharacterData["hasStrokes"],
+): string[] {
+  const missingHanzi = [...new Set(text)].filter((hanzi) => !hasStrokes(hanzi));
+  return missingHanzi.map((hanzi) => `No hay trazos para ${hanzi}.`);
+}
+
 export function checkWordStrokes(
   words: readonly WordSource[],
   { hasStrokes }: CharacterData,
   report: ReportProblem,
 ): void {
   for (const { location, simplified, traditional } of words) {
-    for (const hanzi of simplified + traditional) {
-      if (!hasStrokes(hanzi)) report(location, `No hay trazos para ${hanzi}.`);
+    for (const message of listStrokeProblems(simplified + traditional, hasStrokes)) {
+      report(location, message);
     }
   }
 }

@@ -1,9 +1,10 @@
 import { formatRichText } from "../../chinese/tokens";
 import type { LessonContent } from "../../contract/lesson";
 import type { Step } from "../../contract/step";
-import type { Token } from "../../contract/text";
+import type { Sentence, Token } from "../../contract/text";
 import { uniqueBy } from "../collections";
 import type { CompiledLesson } from "../compiledCourse";
+import type { GameMaterial } from "../games/gameMaterial";
 import { generateGames } from "../games/generateGames";
 import type { WordPool } from "../games/wordPool";
 import { getChildId, getLessonId } from "../ids";
@@ -53,26 +54,36 @@ function getBlockRole(block: SourceNode, blocks: readonly SourceNode[]): string 
   return `${getName(block)}/${namesakes.indexOf(block)}`;
 }
 
-function buildContent(source: MaterialSource): LessonContent {
-  const { lessonId, position, resolver, pool } = source;
-  const material = collectGameMaterial(source);
+/** The steps that close a lesson: one of `sentences` to say, and the six games. */
+export function buildExercises(
+  material: GameMaterial,
+  sentences: Sentence[],
+  pool: WordPool,
+): LessonContent {
+  const { lessonId, levelId, lastTaughtOrder } = material;
   const games = generateGames(material, pool);
-  const sentences = uniqueBy(
-    position.lesson.blocks.flatMap(listSentenceNodes).map((node) => resolver.resolveSentence(node)),
-    (sentence) => sentence.id,
-  );
   const isKnown = (token: Token): boolean => {
     const word = pool.findWord(token.wordId);
     if (!word) return false;
-    return word.levelId === null || word.courseOrder <= position.lastTaughtOrder;
+    return word.levelId === null || word.courseOrder <= lastTaughtOrder;
   };
-  const speech = buildSentenceSpeech({ lessonId, levelId: material.levelId, sentences, isKnown });
+  const speech = buildSentenceSpeech({ lessonId, levelId, sentences, isKnown });
   const gameSteps = games.map((game): Step => ({
     id: getChildId(game.id, "step"),
     kind: "game",
     gameId: game.id,
   }));
-  return { steps: [...source.steps, ...(speech ? [speech] : []), ...gameSteps], sentences, games };
+  return { steps: [...(speech ? [speech] : []), ...gameSteps], sentences, games };
+}
+
+function buildContent(source: MaterialSource): LessonContent {
+  const { position, resolver, pool } = source;
+  const sentences = uniqueBy(
+    position.lesson.blocks.flatMap(listSentenceNodes).map((node) => resolver.resolveSentence(node)),
+    (sentence) => sentence.id,
+  );
+  const exercises = buildExercises(collectGameMaterial(source), sentences, pool);
+  return { ...exercises, steps: [...source.steps, ...exercises.steps] };
 }
 
 export function buildLesson(position: LessonPosition, course: CourseContext): CompiledLesson {

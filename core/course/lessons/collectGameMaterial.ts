@@ -24,9 +24,9 @@ export interface MaterialSource {
 }
 
 /** As many as the four word games have room for. */
-const FOCUS_WORD_COUNT = 6;
+export const FOCUS_WORD_COUNT = 6;
 
-function listWordIds(tokens: readonly Token[]): string[] {
+export function listWordIds(tokens: readonly Token[]): string[] {
   return [...new Set(tokens.flatMap((token) => token.wordId ?? []))];
 }
 
@@ -81,7 +81,10 @@ function listPractisedWordIds(
 }
 
 /** Characters that both scripts write alike, nearest first to one stroke per tile. */
-function listStrokeCharacters(words: readonly Token[], data: CharacterData): StrokeCharacter[] {
+export function listStrokeCharacters(
+  words: readonly Token[],
+  data: CharacterData,
+): StrokeCharacter[] {
   const characters = uniqueBy(words.flatMap(splitCharacters), (token) => token.simplified)
     .filter((token) => token.simplified === token.traditional)
     .map((token) => ({ token, strokeCount: data.countStrokes(token.simplified) }))

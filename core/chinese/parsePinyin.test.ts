@@ -1,0 +1,41 @@
+import { expect, test } from "vitest";
+import { parsePinyin } from "./parsePinyin";
+
+test.each([
+  ["nǐ hǎo", "你好", "ni3 hao3"],
+  ["nǐhǎo", "你好", "ni3 hao3"],
+  ["ni3hao3", "你好", "ni3 hao3"],
+  ["NI3 HAO3", "你好", "ni3 hao3"],
+  ["nĭ hăo", "你好", "ni3 hao3"],
+  ["nǐhǎo".normalize("NFD"), "你好", "ni3 hao3"],
+  ["Zhōngguó", "中国", "Zhong1 guo2"],
+  ["māma", "妈妈", "ma1 ma5"],
+  ["ma1 ma0", "妈妈", "ma1 ma5"],
+  ["de", "的", "de5"],
+  ["nǚ'ér", "女儿", "nv3 er2"],
+  ["nǚér", "女儿", "nv3 er2"],
+  ["nu:3er2", "女儿", "nv3 er2"],
+  ["lüè", "略", "lve4"],
+  ["Xī’ān", "西安", "Xi1 an1"],
+  ["fǎngǎn", "反感", "fan3 gan3"],
+  ["fāng'àn", "方案", "fang1 an4"],
+  ["dì-yī", "第一", "di4 yi1"],
+  ["nǎr", "哪儿", "na3 r5"],
+  ["nar3", "哪儿", "na3 r5"],
+  ["zher4", "这儿", "zhe4 r5"],
+  ["na3 r5", "哪儿", "na3 r5"],
+])("parses %s for %s as %s", (text, hanzi, expected) => {
+  expect(parsePinyin(text, hanzi)).toBe(expected);
+});
+
+test.each([
+  ["nihao", "你好"],
+  ["hao", "好"],
+  ["nǐ", "你好"],
+  ["hǎo3", "好"],
+  ["hao6", "好"],
+  ["hola1", "好"],
+  ["", "好"],
+])("rejects %j for %s", (text, hanzi) => {
+  expect(parsePinyin(text, hanzi)).toBeNull();
+});
