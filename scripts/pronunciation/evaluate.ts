@@ -5,8 +5,9 @@ import { computeMean, computeMedian } from "@tonada/server/pronunciation/statist
 import { runMain, StartupError } from "@tonada/server/startup";
 import { readFile } from "node:fs/promises";
 import { parseArgs } from "node:util";
+import { transcodeAudio } from "../../test/support/transcodeAudio";
+import { addNoise } from "./addNoise";
 import { readClipList, type Clip } from "./clipList";
-import { addNoise, encodeAac } from "./degradeAudio";
 import { computeErrorRates, measureClip, type ClipResult } from "./measureClip";
 
 const USAGE = "Usage: npm run eval:pronunciation -- <list.tsv> [--snr <dB>] [--aac] [--sweep]";
@@ -18,9 +19,8 @@ const { values: options, positionals } = parseArgs({
 });
 
 async function loadSamples(clip: Clip): Promise<Float32Array> {
-  const samples = await decodeSpeech(
-    await (options.aac ? encodeAac(clip.path) : readFile(clip.path)),
-  );
+  const content = await readFile(clip.path);
+  const samples = await decodeSpeech(options.aac ? await transcodeAudio(content, "m4a") : content);
   if (samples.length === 0) throw new StartupError(`Cannot decode ${clip.path}`);
   return options.snr ? addNoise(samples, Number(options.snr)) : samples;
 }

@@ -4,6 +4,7 @@ import { migrateDatabase } from "../database/migrateDatabase";
 import { loadCourse } from "../course/loader/loadCourse";
 import { words } from "../course/tables";
 import { MediaStore } from "../media/MediaStore";
+import { SpeechPool } from "../pronunciation/SpeechPool";
 import { parseSettings, settingsSchema } from "../settings";
 import { runMain } from "../startup";
 import { importVoices } from "../voices/importVoices";
@@ -16,6 +17,7 @@ const importSettingsSchema = settingsSchema.pick({
   DATABASE_URL: true,
   COURSE_DIRECTORY: true,
   MEDIA_DIRECTORY: true,
+  SCORER_THREAD_COUNT: true,
   VOICES_DIRECTORY: true,
   VOICES_BASE_URL: true,
 });
@@ -39,10 +41,12 @@ await runMain(async () => {
     await loadCourse(database, settings.COURSE_DIRECTORY, new Date());
   }
 
-  const context = { database, mediaStore: new MediaStore(settings.MEDIA_DIRECTORY) };
+  const speechPool = new SpeechPool(settings.SCORER_THREAD_COUNT);
+  const context = { database, speechPool, mediaStore: new MediaStore(settings.MEDIA_DIRECTORY) };
   const result = await importVoices(context, source, { onProgress: printProgress });
   console.log(
     `Recordings: ${result.importedCount} imported, ${result.missingCount} not in the source.`,
   );
+  await speechPool.close();
   await closeDatabase(database);
 });

@@ -1,3 +1,5 @@
+import { parseSyllables } from "@tonada/core/chinese/syllable";
+import type { Cue } from "@tonada/core/contract/media";
 import decodeAudio from "audio-decode";
 import { isNotNull } from "drizzle-orm";
 import { existsSync } from "node:fs";
@@ -9,7 +11,7 @@ import { queueDoubtfulSyllables } from "../reports/doubtfulRecordings";
 import { planImport, type ImportTask } from "./planImport";
 import type { VoiceSource } from "./voiceSource";
 
-type ImportContext = Pick<ServerContext, "database" | "mediaStore">;
+type ImportContext = Pick<ServerContext, "database" | "mediaStore" | "speechPool">;
 
 export interface ImportOptions {
   signal?: AbortSignal;
@@ -18,7 +20,7 @@ export interface ImportOptions {
 
 export interface ImportResult {
   importedCount: number;
-  /** Tasks with no file in the source, or with none that decodes. The next run tries them again. */
+  /** Tasks whose file is absent, undecodable or of another reading. The next run retries them. */
   missingCount: number;
 }
 
@@ -43,19 +45,33 @@ async function listPendingTasks({ database, mediaStore }: ImportContext): Promis
   return tasks.filter((task) => !storedKeys.has(task.key));
 }
 
+/** Null when the word's hanzi has several readings and `content` does not hold this one. */
+async function alignWord(
+  { speechPool }: ImportContext,
+  content: Uint8Array,
+  word: NonNullable<ImportTask["word"]>,
+): Promise<Cue[] | null> {
+  const cues = await speechPool.runTask("alignRecording", { content, ...word });
+  if (cues.length === 0 && word.otherReadings.length > 0) return null;
+  return cues.slice(0, parseSyllables(word.pinyin).length);
+}
+
 /** Stores the first usable file of `sourcePaths` unchanged. Returns false when there is none. */
 async function importRecording(
-  { database, mediaStore }: ImportContext,
+  context: ImportContext,
   source: VoiceSource,
-  { key, sourcePaths }: ImportTask,
+  { key, sourcePaths, word }: ImportTask,
 ): Promise<boolean> {
+  const { database, mediaStore } = context;
   for (const sourcePath of sourcePaths) {
     const content = await source.readFile(sourcePath);
     const durationSec = content && (await measureDurationSec(content));
     if (!content || !durationSec) continue;
+    const cues = word ? await alignWord(context, content, word) : [];
+    if (!cues) continue;
 
     const fileName = await mediaStore.savePublicFile(content, path.extname(sourcePath).slice(1));
-    const row = { key, fileName, durationSec, byteCount: content.byteLength, sourcePath };
+    const row = { key, fileName, durationSec, byteCount: content.byteLength, cues, sourcePath };
     await database
       .insert(recordings)
       .values(row)

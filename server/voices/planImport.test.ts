@@ -6,7 +6,7 @@ function planWords(...words: string[]) {
   const tasks = planImport(
     buildTokens(...words).map((token) => ({ ...token, id: token.simplified })),
   );
-  return new Map(tasks.map(({ key, sourcePaths }) => [key, sourcePaths]));
+  return new Map(tasks.map((task) => [task.key, task]));
 }
 
 it("starts with the first word and the syllables that it is spoken with", () => {
@@ -14,18 +14,17 @@ it("starts with the first word and the syllables that it is spoken with", () => 
   expect(keys.slice(0, 5)).toEqual(["你好/ni3 hao3", "ni2", "hao3", "人/ren2", "ren2"]);
 });
 
-it("skips hanzi that the course has with two readings", () => {
-  expect(planWords("地道 di4 dao5", "地道 di4 dao4").has("地道/di4 dao5")).toBe(false);
+it("lists the other reading that the course has for the same hanzi", () => {
+  const task = planWords("地道 di4 dao5", "地道 di4 dao4").get("地道/di4 dao5");
+  expect(task?.word?.otherReadings).toEqual(["di4 dao4"]);
 });
 
-it("skips a character whose other reading is not in the course", () => {
-  expect(planWords("长 zhang3").has("长/zhang3")).toBe(false);
+it("lists a character's other reading that is not in the course", () => {
+  expect(planWords("长 zhang3").get("长/zhang3")?.word?.otherReadings).toEqual(["chang2"]);
 });
 
-it("keeps a longer word that contains such a character", () => {
-  expect(planWords("银行 yin2 hang2").get("银行/yin2 hang2")).toEqual([
-    "audio-cmn/64k/hsk/cmn-银行.mp3",
-  ]);
+it("lists no other reading for a longer word that contains such a character", () => {
+  expect(planWords("银行 yin2 hang2").get("银行/yin2 hang2")?.word?.otherReadings).toEqual([]);
 });
 
 it.each([
@@ -35,5 +34,5 @@ it.each([
   ["ma5", ["yali-voice/wav-syllables/ma5.wav"]],
   ["ma2", ["audio-cmn/64k/hsk/cmn-麻.mp3", "audio-cmn/64k/syllabs/cmn-ma2.mp3"]],
 ])("reads %s from %j", (key, expected) => {
-  expect(planWords().get(key)).toEqual(expected);
+  expect(planWords().get(key)?.sourcePaths).toEqual(expected);
 });

@@ -1,6 +1,6 @@
 import { getSyllableRecordingKey, getWordRecordingKey } from "@tonada/core/chinese/playbackPlan";
 import { applySpokenToneChanges } from "@tonada/core/chinese/spokenTones";
-import { TONES, type Syllable } from "@tonada/core/chinese/syllable";
+import { isNumberedPinyin, TONES, type Syllable } from "@tonada/core/chinese/syllable";
 import { SYLLABLE_TABLE } from "@tonada/core/chinese/syllableTable";
 import { createWordToken, listSyllables } from "@tonada/core/chinese/tokens";
 import { groupBy, uniqueBy } from "@tonada/core/course/collections";
@@ -16,6 +16,8 @@ export interface ImportTask {
   key: string;
   /** In order of preference. */
   sourcePaths: string[];
+  /** For a word: its reading, and the other readings that a file named by its hanzi may hold. */
+  word?: { pinyin: string; otherReadings: string[] };
 }
 
 function createSyllableTask(syllable: Pick<Syllable, "base" | "tone">): ImportTask {
@@ -25,33 +27,34 @@ function createSyllableTask(syllable: Pick<Syllable, "base" | "tone">): ImportTa
   return { key, sourcePaths: [...replacementPaths, getSyllableSourcePath(key)] };
 }
 
-function createWordTask({ id, simplified, pinyinNumbered }: WordForms): ImportTask {
+/** `homographs` are the course's words written as `hanzi`. The dictionary may know more readings. */
+function listReadings(hanzi: string, homographs: readonly WordForms[]): string[] {
+  const courseReadings = homographs.map((word) => word.pinyinNumbered.toLowerCase());
+  const dictionaryReadings = (
+    hanzi.length === 1
+      ? pinyin(hanzi, { multiple: true, type: "array", toneType: "num", v: true })
+      : []
+  ).map((reading) => reading.replace("0", "5"));
+  return [...new Set([...courseReadings, ...dictionaryReadings])].filter(isNumberedPinyin);
+}
+
+function createWordTask(word: WordForms, homographs: readonly WordForms[]): ImportTask {
+  const reading = word.pinyinNumbered.toLowerCase();
+  const readings = listReadings(word.simplified, homographs);
   return {
-    key: getWordRecordingKey(id, pinyinNumbered),
-    sourcePaths: [getWordSourcePath(simplified)],
+    key: getWordRecordingKey(word.id, reading),
+    sourcePaths: [getWordSourcePath(word.simplified)],
+    word: { pinyin: reading, otherReadings: readings.filter((other) => other !== reading) },
   };
 }
 
-/** `homographs` are the course's words written as `hanzi`. The dictionary may know more readings. */
-function hasSeveralReadings(hanzi: string, homographs: readonly WordForms[]): boolean {
-  const courseReadings = new Set(homographs.map((word) => word.pinyinNumbered.toLowerCase()));
-  if (courseReadings.size > 1) return true;
-  return hanzi.length === 1 && pinyin(hanzi, { multiple: true, type: "array" }).length > 1;
-}
-
-/**
- * Lists each of `words` followed by its spoken syllables, then all other syllables. A word's file is
- * named by its hanzi alone, so hanzi with several readings get no task and play by syllable.
- */
+/** Lists each of `words` followed by its spoken syllables, then all other syllables. */
 export function planImport(words: readonly WordForms[]): ImportTask[] {
   const wordsByHanzi = groupBy(words, (word) => word.simplified);
   const courseTasks = words.flatMap((word) => {
-    const isAmbiguous = hasSeveralReadings(
-      word.simplified,
-      wordsByHanzi.get(word.simplified) ?? [],
-    );
+    const wordTask = createWordTask(word, wordsByHanzi.get(word.simplified) ?? []);
     const syllables = listSyllables(applySpokenToneChanges([createWordToken(word)]));
-    return [...(isAmbiguous ? [] : [createWordTask(word)]), ...syllables.map(createSyllableTask)];
+    return [wordTask, ...syllables.map(createSyllableTask)];
   });
   const syllableTasks = [...SYLLABLE_TABLE.keys()].flatMap((base) =>
     TONES.map((tone) => createSyllableTask({ base, tone })),

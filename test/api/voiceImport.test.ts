@@ -1,3 +1,4 @@
+import { getWordRecordingKey } from "@tonada/core/chinese/playbackPlan";
 import { getDictionaryEntryEndpoint } from "@tonada/core/contract/word";
 import { recordings } from "@tonada/server/course/tables";
 import { listenOnPort } from "@tonada/server/http/listenOnPort";
@@ -10,6 +11,7 @@ import path from "node:path";
 import { afterAll, beforeEach, describe, expect, it } from "vitest";
 import { encodeWav } from "../support/encodeWav";
 import { createLearner } from "../support/learners";
+import { createSpeechWav } from "../support/syntheticSpeech";
 import { getTestWordId, loadTestCourse } from "../support/testCourse";
 import { startTestServer } from "../support/testServer";
 
@@ -31,7 +33,7 @@ function buildSilence(durationSec: number) {
 
 // The decoder detects the format from the content, so WAV can stand in for MP3.
 const SOURCE_FILES: Record<string, Buffer> = {
-  [WORD_PATH]: buildSilence(0.5),
+  [WORD_PATH]: createSpeechWav("ma3"),
   [LAST_PATH]: buildSilence(0.4),
   "yali-voice/wav-syllables/ma5.wav": buildSilence(0.25),
   "audio-cmn/64k/syllabs/cmn-ma4.mp3": Buffer.from("not audio"),
@@ -58,6 +60,14 @@ describe("from a directory", async () => {
     });
     expect(word.audioUrl).toMatch(/^\/media\/[0-9a-f]{32}\.mp3$/);
     expect((await learner.get(word.audioUrl ?? "")).rawPayload).toEqual(SOURCE_FILES[WORD_PATH]);
+  });
+
+  it("stores a word's karaoke cues", async () => {
+    await importVoices(context, source);
+    const recording = await findRecording(getWordRecordingKey(getTestWordId("马"), "ma3"));
+    expect(recording?.cues).toMatchObject([
+      { syllable: "ma", tone: 3, startSec: expect.closeTo(0.3, 1) },
+    ]);
   });
 
   it("measures a recording's duration and size", async () => {

@@ -31,11 +31,9 @@ function listFrameLabels(item: string): FrameLabels[] {
  */
 export function buildFrames(spoken: string): AcousticFrames {
   const labels = spoken.split(" ").flatMap(listFrameLabels);
-  const buildOutput = (output: OutputName): Float32Array =>
-    Float32Array.from(
-      labels.flatMap((frame) =>
-        CLASS_NAMES[output].map((name) => (name === frame[output] ? 0 : -8)),
-      ),
+  const buildOutput = (output: OutputName): Float32Array[] =>
+    CLASS_NAMES[output].map((name) =>
+      Float32Array.from(labels, (frame) => (name === frame[output] ? 0 : -8)),
     );
   return {
     frameCount: labels.length,

@@ -10,8 +10,8 @@ export const CLASS_NAMES: Record<OutputName, readonly string[]> = classes;
 /** For each frame: where it is in its syllable (`state`), and that syllable's three parts. */
 export interface AcousticFrames {
   frameCount: number;
-  /** Row-major, one row a frame and one column a class. */
-  logProbabilities: Record<OutputName, Float32Array>;
+  /** One track for each of the output's `CLASS_NAMES`, with one value a frame. */
+  logProbabilities: Record<OutputName, Float32Array[]>;
   /** 0 where there is no voice. */
   pitchHz: Float32Array;
 }
@@ -30,15 +30,12 @@ export function getTimeRange(range: FrameRange): { startSec: number; endSec: num
   return { startSec: range.startFrame / FRAMES_PER_SEC, endSec: range.endFrame / FRAMES_PER_SEC };
 }
 
-/** Returns a function from a frame index to the log probability of `className`. */
-export function createClassReader(
+export function getLogProbabilities(
   frames: AcousticFrames,
   output: OutputName,
   className: string,
-): (frame: number) => number {
-  const values = frames.logProbabilities[output];
-  const classCount = CLASS_NAMES[output].length;
-  const column = CLASS_NAMES[output].indexOf(className);
-  if (column < 0) throw new Error(`Output "${output}" has no class "${className}"`);
-  return (frame) => values[frame * classCount + column] ?? -Infinity;
+): Float32Array {
+  const track = frames.logProbabilities[output][CLASS_NAMES[output].indexOf(className)];
+  if (!track) throw new Error(`Output "${output}" has no class "${className}"`);
+  return track;
 }

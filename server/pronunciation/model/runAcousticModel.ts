@@ -1,6 +1,6 @@
 import { InferenceSession, Tensor } from "onnxruntime-node";
 import { resolveProjectPath } from "../../paths";
-import type { AcousticFrames } from "./acousticFrames";
+import { CLASS_NAMES, type AcousticFrames, type OutputName } from "./acousticFrames";
 
 const MODEL_PATH = resolveProjectPath("server/pronunciation/model/model.onnx");
 
@@ -12,8 +12,13 @@ export async function runAcousticModel(samples: Float32Array): Promise<AcousticF
   sessionPromise ??= InferenceSession.create(MODEL_PATH, { intraOpNumThreads: 1 });
   const session = await sessionPromise;
   const outputs = await session.run({ waveform: new Tensor(samples) });
-  const readOutput = (name: string): Float32Array => outputs[name]?.data as Float32Array;
-  const pitchHz = readOutput("pitchHz");
+  const pitchHz = outputs.pitchHz?.data as Float32Array;
+  const readOutput = (name: OutputName): Float32Array[] => {
+    const rows = outputs[name]?.data as Float32Array;
+    return CLASS_NAMES[name].map((_className, column, { length }) =>
+      pitchHz.map((_hertz, frame) => rows[frame * length + column] ?? -Infinity),
+    );
+  };
   return {
     frameCount: pitchHz.length,
     logProbabilities: {

@@ -1,6 +1,6 @@
 import type { Syllable } from "@tonada/core/chinese/syllable";
 import { syllablePartSchema, type SyllablePart } from "@tonada/core/contract/pronunciation";
-import { createClassReader, type AcousticFrames, type FrameRange } from "../model/acousticFrames";
+import { getLogProbabilities, type AcousticFrames, type FrameRange } from "../model/acousticFrames";
 import { listAcceptedSounds, type AcceptedSounds } from "./acceptedSounds";
 import { findBestPath, type Unit } from "./viterbi";
 
@@ -31,29 +31,27 @@ function computeMatchRewards(frames: AcousticFrames, accepted: AcceptedSounds): 
   const rewards = new Float32Array(frames.frameCount);
   for (const part of syllablePartSchema.options) {
     for (const className of accepted[part]) {
-      const readClass = createClassReader(frames, part, className);
-      rewards.forEach((reward, frame) => {
-        rewards[frame] = reward + MATCH_REWARDS[part] * Math.exp(readClass(frame));
-      });
+      const track = getLogProbabilities(frames, part, className);
+      const maxReward = MATCH_REWARDS[part];
+      for (let frame = 0; frame < rewards.length; frame += 1) {
+        rewards[frame] = (rewards[frame] ?? 0) + maxReward * Math.exp(track[frame] ?? 0);
+      }
     }
   }
   return rewards;
 }
 
 export function alignSyllables(frames: AcousticFrames, target: readonly Syllable[]): Alignment {
-  const states = SYLLABLE_STATES.map((state) => createClassReader(frames, "state", state));
+  const states = SYLLABLE_STATES.map((state) => getLogProbabilities(frames, "state", state));
   const silence: Unit = {
     entryPenalty: 0,
-    states: [createClassReader(frames, "state", "silence")],
+    states: [getLogProbabilities(frames, "state", "silence")],
   };
   const extra: Unit = { entryPenalty: EXTRA_SYLLABLE_PENALTY, states };
   const fillers = [silence, extra];
   const slots = target.map((syllable, index) => {
     const rewards = computeMatchRewards(frames, listAcceptedSounds(syllable, target[index + 1]));
-    const rewardedStates = states.map(
-      (readState) => (frame: number) => readState(frame) + (rewards[frame] ?? 0),
-    );
-    return { syllable, fillers, target: { entryPenalty: 0, states: rewardedStates } };
+    return { syllable, fillers, target: { entryPenalty: 0, states, rewards } };
   });
 
   const { score, visits } = findBestPath([...slots, { fillers }], frames.frameCount, SKIP_PENALTY);

@@ -2,7 +2,7 @@ import type { SyllablePart } from "@tonada/core/contract/pronunciation";
 import { sortBy } from "@tonada/core/course/collections";
 import {
   CLASS_NAMES,
-  createClassReader,
+  getLogProbabilities,
   type AcousticFrames,
   type FrameRange,
 } from "../model/acousticFrames";
@@ -27,9 +27,11 @@ export interface JudgedSyllable extends AlignedSyllable, Record<SyllablePart, Pa
 const MAX_WRONG_SOUND_SHARE = 0.6;
 
 /** The geometric mean over `range`. */
-function computeProbability(readClass: (frame: number) => number, range: FrameRange): number {
+function computeProbability(logProbabilities: Float32Array, range: FrameRange): number {
   let total = 0;
-  for (let frame = range.startFrame; frame < range.endFrame; frame += 1) total += readClass(frame);
+  for (let frame = range.startFrame; frame < range.endFrame; frame += 1) {
+    total += logProbabilities[frame] ?? 0;
+  }
   return Math.exp(total / (range.endFrame - range.startFrame));
 }
 
@@ -42,7 +44,7 @@ function judgePart(
   const [expected] = accepted;
   if (aligned.isSkipped) return { margin: -Infinity, expected, heard: "" };
   const getProbability = (className: string): number =>
-    computeProbability(createClassReader(frames, part, className), aligned);
+    computeProbability(getLogProbabilities(frames, part, className), aligned);
   const alternatives = CLASS_NAMES[part]
     .filter((className) => !accepted.includes(className))
     .map((className) => {

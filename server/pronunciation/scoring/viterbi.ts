@@ -1,9 +1,12 @@
 import type { FrameRange } from "../model/acousticFrames";
 
-/** A left-to-right HMM. Each state maps a frame index to its log score. */
+/** A left-to-right HMM. */
 export interface Unit {
   entryPenalty: number;
-  states: readonly ((frame: number) => number)[];
+  /** For each state, the log score of each frame. */
+  states: readonly Float32Array[];
+  /** Added to each frame's score in every state. */
+  rewards?: Float32Array;
 }
 
 /** Any number of `fillers`, in any order, and then `target`. The last slot has no target. */
@@ -24,10 +27,10 @@ interface History {
 
 interface Path {
   score: number;
-  history?: History;
+  history: History | undefined;
 }
 
-const IMPOSSIBLE_PATH: Path = { score: -Infinity };
+const IMPOSSIBLE_PATH: Path = { score: -Infinity, history: undefined };
 
 function pickBetterPath(first: Path, second: Path): Path {
   return second.score > first.score ? second : first;
@@ -35,26 +38,31 @@ function pickBetterPath(first: Path, second: Path): Path {
 
 /** Holds the best path that ends in each state of a unit. */
 class UnitPaths {
-  private paths: Path[] = [];
+  private readonly paths: Path[];
 
-  constructor(private readonly unit: Unit) {}
-
-  getExitPath(): Path {
-    return this.paths.at(-1) ?? IMPOSSIBLE_PATH;
+  constructor(private readonly unit: Unit) {
+    this.paths = unit.states.map(() => ({ score: -Infinity, history: undefined }));
   }
 
+  getExitPath(): Path {
+    const { score, history } = this.paths[this.paths.length - 1] ?? IMPOSSIBLE_PATH;
+    return { score, history };
+  }
+
+  /** Updates the paths in place, because this runs for every state of every frame. */
   consumeFrame(frame: number, entry: Path): void {
     const { unit, paths } = this;
-    let advancing: Path = {
-      score: entry.score - unit.entryPenalty,
-      history: { unit, startFrame: frame, previous: entry.history },
-    };
-    unit.states.forEach((getScore, index) => {
-      const staying = paths[index] ?? IMPOSSIBLE_PATH;
-      const { score, history } = pickBetterPath(staying, advancing);
-      paths[index] = { score: score + getScore(frame), history };
-      advancing = staying;
-    });
+    let advancingScore = entry.score - unit.entryPenalty;
+    let advancingHistory: Path["history"] = { unit, startFrame: frame, previous: entry.history };
+    for (let state = 0; state < paths.length; state += 1) {
+      const path = paths[state] as Path;
+      const { score, history } = path;
+      const frameScore = (unit.states[state]?.[frame] ?? 0) + (unit.rewards?.[frame] ?? 0);
+      path.score = Math.max(score, advancingScore) + frameScore;
+      if (advancingScore > score) path.history = advancingHistory;
+      advancingScore = score;
+      advancingHistory = history;
+    }
   }
 }
 
@@ -74,7 +82,7 @@ export function findBestPath(
   skipPenalty: number,
 ): { score: number; visits: Visit[] } {
   const nodes = slots.map(({ fillers, target }, index) => ({
-    entry: { score: -index * skipPenalty } as Path,
+    entry: { score: -index * skipPenalty, history: undefined } as Path,
     fillers: fillers.map((unit) => new UnitPaths(unit)),
     target: target && new UnitPaths(target),
   }));
