@@ -10,6 +10,7 @@ import type { LearnerUpdate } from "../LearnerUpdate";
 import { addLessonProgress } from "../lessonProgress";
 import { addReviewCard } from "../reviewCards";
 import { addXpEvent } from "../xpEvents";
+import { verifySpeechResults } from "./verifySpeechResults";
 
 type LessonFact = Pick<FactOfType<"gameAnswered">, "lessonId" | "lessonVersion" | "at">;
 
@@ -63,8 +64,8 @@ export async function handleLessonFinished(
 ): Promise<void> {
   const { lessonId } = fact;
   const lesson = await getFactLesson(update, fact);
-  // The app's own speech scores are not trusted.
-  const outcome = gradeRun(lesson, { ...fact.results, speechResults: {} });
+  const speechResults = await verifySpeechResults(update, lesson.steps, fact.results.speechResults);
+  const outcome = gradeRun(lesson, { ...fact.results, speechResults });
 
   await addLessonProgress(update, createLessonProgress(fact, lesson.levelId, outcome));
   if (outcome.passed) addXpEvent(update, { source: "lesson", key: lessonId, lessonId }, fact);

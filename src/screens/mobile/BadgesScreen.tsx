@@ -42,7 +42,8 @@ export function BadgesScreen(): ReactNode {
   const reachedRanks = listReachedRanks(state.xp);
   return (
     <Screen header={<TopBar title={t("rewards.badges")} />}>
-      <Card gap="page">
+      {/* Focusable, because the page has no control from which a keyboard could scroll it. */}
+      <Card gap="page" role="group" aria-label={t("rewards.badges")} tabIndex={0}>
         {badgeCodeSchema.options.map((code) => (
           <BadgeRow key={code} code={code} state={state} />
         ))}
