@@ -1,6 +1,6 @@
 import type { LessonContent } from "@tonada/core/contract/lesson";
 import type { Queryable } from "../database/database";
-import { equalsAny, splitIntoBatches } from "../database/queries";
+import { equalsAny, selectFromJson, splitIntoBatches } from "../database/queries";
 import { lessonVersions, sentences, sentenceWords, type LessonRow } from "./tables";
 
 export interface NewLessonVersion extends Pick<
@@ -37,12 +37,14 @@ async function replaceSentences(
   const sentenceRows = versions.flatMap(({ id: lessonId, content }) =>
     content.sentences.map((sentence) => ({ ...sentence, lessonId })),
   );
-  for (const batch of splitIntoBatches(sentenceRows)) {
-    await transaction.insert(sentences).values(batch).onConflictDoNothing();
-  }
-  for (const batch of splitIntoBatches(versions.flatMap(listSentenceWords))) {
-    await transaction.insert(sentenceWords).values(batch).onConflictDoNothing();
-  }
+  await transaction
+    .insert(sentences)
+    .select(selectFromJson(sentences, sentenceRows))
+    .onConflictDoNothing();
+  await transaction
+    .insert(sentenceWords)
+    .select(selectFromJson(sentenceWords, versions.flatMap(listSentenceWords)))
+    .onConflictDoNothing();
 }
 
 /**

@@ -1,6 +1,6 @@
-import { sql, type SQL } from "drizzle-orm";
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
-import type { PgColumn } from "drizzle-orm/pg-core";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
 /** For a statement that always returns a row, such as `INSERT … RETURNING`. */
 export function getFirstRow<Row>(rows: readonly Row[]): Row {
@@ -19,6 +19,20 @@ export function buildUpsertSet(row: object): Record<string, SQL> {
   return Object.fromEntries(
     Object.keys(row).map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
+}
+
+/**
+ * The source for `insert(table).select(…)`. It sends `rows` as one JSON parameter, which is several
+ * times faster than one parameter per value. Column defaults do not apply.
+ */
+export function selectFromJson<Table extends PgTable>(
+  table: Table,
+  rows: readonly Table["$inferSelect"][],
+): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as row(${sql.join(columns, sql`, `)})`;
 }
 
 /** PostgreSQL takes at most 65,535 parameters in a statement. */
