@@ -36,11 +36,11 @@ function createSegmentPlayer(segment: AudioSegment | undefined): AudioPlayer | u
 async function pollUntil(
   isDone: () => boolean,
   player: AudioPlayer,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<void> {
   let lastTimeSec = player.currentTime;
   let stalledMs = 0;
-  while (!signal.aborted && !isDone()) {
+  while (!signal?.aborted && !isDone()) {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     stalledMs = player.currentTime === lastTimeSec ? stalledMs + POLL_INTERVAL_MS : 0;
     lastTimeSec = player.currentTime;
@@ -71,6 +71,12 @@ async function playSegment(
     },
     player,
     signal,
+  );
+  if (!signal.aborted) return;
+  // In a browser, pausing before playback starts rejects a promise that expo-audio does not handle.
+  player.muted = true;
+  await pollUntil(() => hasFinished || player.currentTime > startSec, player).catch(
+    () => undefined,
   );
 }
 

@@ -4,7 +4,7 @@ export type PitchCurve = readonly (number | null)[];
 
 /** The least range of the vertical axis, so that a level tone's small wobble still looks level. */
 const MIN_RANGE_SEMITONES = 12;
-const MARGIN_SEMITONES = 2;
+const MARGIN_SEMITONES = 3;
 
 export interface PitchAxis {
   center: number;

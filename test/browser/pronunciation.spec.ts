@@ -1,0 +1,64 @@
+import type { Page } from "@playwright/test";
+import { rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { createNiHaoWav } from "../support/syntheticSpeech";
+import { expect, test } from "./fixtures";
+import { buildLaunchOptions } from "./support/chromium";
+import { matchPronunciationStep, openLessonStep } from "./support/lessonSteps";
+
+const MICROPHONE_WAV_PATH = path.join(tmpdir(), `tonada-microphone-${process.pid}.wav`);
+const SPEECH_DURATION_MS = 1300;
+
+test.use({ launchOptions: buildLaunchOptions(MICROPHONE_WAV_PATH), permissions: ["microphone"] });
+
+test.beforeAll(() => writeFileSync(MICROPHONE_WAV_PATH, createNiHaoWav()));
+test.afterAll(() => rmSync(MICROPHONE_WAV_PATH));
+
+test.beforeEach(async ({ page, signIn }) => {
+  await openLessonStep(page, await signIn(), matchPronunciationStep("你好"));
+});
+
+/** Holds the record button with the mouse, or with `key`. */
+async function recordSpeech(page: Page, key?: string): Promise<void> {
+  const button = page.getByRole("button", { name: "Mantén para grabar" });
+  await expect(button).toBeEnabled();
+  await (key ? button.focus() : button.hover());
+  await (key ? page.keyboard.down(key) : page.mouse.down());
+  await expect(page.getByText("Te escucho")).toBeVisible();
+  await page.waitForTimeout(SPEECH_DURATION_MS);
+  await (key ? page.keyboard.up(key) : page.mouse.up());
+}
+
+test("nǐ hǎo gets two rows of five scores, two pitch curves and advice", async ({ page }) => {
+  const responsePromise = page.waitForResponse("/pronunciation", { timeout: 60_000 });
+  await recordSpeech(page);
+  const attempt = await (await responsePromise).json();
+
+  const fiveScores = /\d+Tono.*\d+Inicial.*\d+Final\d+Fluidez\d+Ritmo/;
+  await expect(page.getByTestId("syllable-scores")).toHaveText([fiveScores, fiveScores]);
+  await expect(page.getByTestId("syllable-scores")).toContainText(["nǐ", "hǎo"]);
+  await expect(page.getByTestId("native-pitch")).toHaveAttribute("d", /^M.+L/);
+  await expect(page.getByTestId("user-pitch")).toHaveAttribute("d", /^M.+L/);
+  await expect(page.getByTestId("score")).toHaveText(String(attempt.overall));
+  await expect(page.getByTestId("coach-text")).toHaveText(attempt.coachText);
+});
+
+test("holding the space bar records", async ({ page }) => {
+  await recordSpeech(page, "Space");
+  await expect(page.getByTestId("syllable-scores")).toHaveCount(2);
+});
+
+test("a failed upload is retried without recording again", async ({ page }) => {
+  await page.route("/pronunciation", (route) => route.abort(), { times: 1 });
+  await recordSpeech(page);
+  await page.getByRole("button", { name: "Reintentar" }).click();
+  await expect(page.getByTestId("syllable-scores")).toHaveCount(2);
+});
+
+test("a tone practised from Phonetics is scored", async ({ page }) => {
+  await page.getByRole("link", { name: "hǎo" }).first().click();
+  await page.getByRole("button", { name: "Practicar hào" }).click();
+  await recordSpeech(page);
+  await expect(page.getByTestId("syllable-scores")).toContainText(["hào"]);
+});
