@@ -86,7 +86,10 @@ export function drawExam(
     return collectItems(ranked, questionCount, ({ topic, lessonId, passage = [], buildItem }) => {
       const item = usedTopics.has(topic) ? null : buildItem();
       if (!item) return null;
-      usedTopics.add(topic);
+      // A gap and a question about the missing word would each give the other's answer away.
+      const wordTopic = (item.kind === "choice" && item.wordId) || topic;
+      if (usedTopics.has(wordTopic)) return null;
+      usedTopics.add(topic).add(wordTopic);
       return { section, topic, lessonId, passage, item };
     });
   });

@@ -1,3 +1,4 @@
+import { listSyllables } from "../chinese/tokens";
 import type { ChoiceItem, ItemContent } from "../contract/game";
 import type { Sentence } from "../contract/text";
 import {
@@ -19,12 +20,20 @@ import {
 /** Two translations with more than this share of stems in common may mean the same. */
 const MAX_SHARED_STEM_RATIO = 0.5;
 
+/** Otherwise the length of the audio would rule options out. */
+function hasOptionsOfEqualLength({ options }: ChoiceItem): boolean {
+  const syllableCounts = options.map((option) =>
+    "tokens" in option ? listSyllables(option.tokens).length : 0,
+  );
+  return new Set(syllableCounts).size === 1;
+}
+
 export function listWordListeningCandidates(lesson: ExamLesson, context: ExamContext): Candidate[] {
   return listTaughtWords(lesson, context).map((word) => {
     const audio = findAudioContent([word.token], context);
     const buildItem = (): ChoiceItem | null => {
       const item = buildListeningItem(word, context);
-      if (!item) return null;
+      if (!item || !hasOptionsOfEqualLength(item)) return null;
       if (audio) return { ...item, prompt: [audio] };
       const instruction = "¿Qué palabra suena así?";
       return { ...item, instruction, prompt: [{ kind: "reading", tokens: [word.token] }] };

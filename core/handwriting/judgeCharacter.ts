@@ -3,7 +3,7 @@ import { judgeStroke } from "./judgeStroke";
 import { interpolatePoint, measureDistance, type Polyline } from "./polyline";
 
 /** The share of strokes that must pass. Lower is looser. */
-const MIN_PASSED_STROKE_RATIO = 0.75;
+const MIN_PASSED_STROKE_RATIO = 0.85;
 
 function measureBounds(strokes: readonly Polyline[]): { center: Point; diagonal: number } {
   const xs = strokes.flat().map(([x]) => x);

@@ -2,9 +2,6 @@ import type { OutgoingFile } from "./OutgoingFile";
 
 export const EXPORT_METHOD: "share" | "download" = "download";
 
-/** Kept until the next print, because removing it closes the print dialog. */
-let printFrame: HTMLIFrameElement | null = null;
-
 function createObjectUrl({ content, mimeType }: OutgoingFile): string {
   return URL.createObjectURL(new Blob([content], { type: mimeType }));
 }
@@ -18,15 +15,8 @@ export async function exportFile(file: OutgoingFile): Promise<void> {
   URL.revokeObjectURL(link.href);
 }
 
+/** Opens the browser's PDF viewer, which prints. Mobile browsers cannot print a PDF in a frame. */
 export async function printPdf(file: OutgoingFile): Promise<void> {
-  if (printFrame) {
-    URL.revokeObjectURL(printFrame.src);
-    printFrame.remove();
-  }
-  const frame = document.createElement("iframe");
-  frame.hidden = true;
-  frame.src = createObjectUrl(file);
-  frame.addEventListener("load", () => frame.contentWindow?.print());
-  document.body.append(frame);
-  printFrame = frame;
+  // The URL is not revoked, because the new tab reads it again when it prints or reloads.
+  window.open(createObjectUrl(file));
 }

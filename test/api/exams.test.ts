@@ -86,6 +86,12 @@ describe("drawing", () => {
     expect(new Set([...first.tasks, ...second.tasks].map(({ topic }) => topic)).size).toBe(80);
   });
 
+  it("makes no word the answer of two questions", async () => {
+    const { tasks } = await startExam(2);
+    const wordIds = tasks.flatMap(({ item }) => (item.kind === "choice" && item.wordId) || []);
+    expect(new Set(wordIds).size).toBe(wordIds.length);
+  });
+
   it("starts one sitting for two concurrent requests", async () => {
     const learner = await createLearner(server);
     const [first, second] = await Promise.all([startExam(1, learner), startExam(1, learner)]);

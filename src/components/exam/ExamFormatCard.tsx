@@ -23,8 +23,10 @@ export function ExamFormatCard({ levelId }: { levelId: number }): ReactNode {
       </Row>
       <Panel>
         {[...countQuestionsBySection(format)].map(([section, count]) => (
-          <Row key={section} justify="space-between">
-            <AppText variant="strong">{t(`exam.sections.${section}`)}</AppText>
+          <Row key={section}>
+            <Column grows>
+              <AppText variant="strong">{t(`exam.sections.${section}`)}</AppText>
+            </Column>
             <AppText variant="small">{t("exam.questionCount", { count })}</AppText>
           </Row>
         ))}

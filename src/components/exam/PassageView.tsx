@@ -23,6 +23,7 @@ export function PassageView({
           key={index}
           tokens={speaker.length > 0 ? [...speaker, COLON, ...tokens] : tokens}
           size="small"
+          display={tokens.some((token) => token.pinyinNumbered !== "") ? "both" : "hanzi"}
           canLookUp={canLookUp}
         />
       ))}

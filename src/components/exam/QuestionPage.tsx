@@ -56,6 +56,7 @@ export function QuestionPage({
         <AppText variant="label">{t(`exam.sections.${section}`)}</AppText>
         <AppText variant="caption">{t("exam.position", { number, total: questionCount })}</AppText>
       </Row>
+      {passage.length > 0 && <AppText variant="strong">{t("exam.passageHint")}</AppText>}
       <PassageView passage={passage} canLookUp={false} />
       {item.kind === "handwriting" ? (
         <HandwritingQuestion

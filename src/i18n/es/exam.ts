@@ -3,7 +3,7 @@ import { SECTION_TITLES } from "@tonada/core/exams/sectionTitles";
 export const exam = {
   name: "Examen",
   title: "Examen de HSK {{levelId}}",
-  linkHint: "Puedes hacerlo cuando quieras",
+  linkHint: "Hazlo cuando quieras",
   open: "Ir al examen",
   label: "Examen de la escuela",
   description:
@@ -27,6 +27,7 @@ export const exam = {
   offline:
     "Sin conexión. Tus respuestas están en este dispositivo: conéctate antes de que acabe el tiempo.",
   passage: "Texto",
+  passageHint: "Lee el texto. La pregunta está debajo.",
   undoStroke: "Borrar el último trazo",
   sheet: {
     open: "Ver la hoja de respuestas",
