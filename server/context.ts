@@ -1,3 +1,4 @@
+import PgBoss from "pg-boss";
 import { openDatabase, type Database } from "./database/database";
 import { createSmtpMailer, type Mailer } from "./mail/mailer";
 import { MediaStore } from "./media/MediaStore";
@@ -13,6 +14,8 @@ export interface Clock {
 export interface ServerContext {
   settings: Settings;
   database: Database;
+  /** Shares the pool of `database`. `startRenderWorker` starts it. */
+  jobQueue: PgBoss;
   mailer: Mailer;
   mediaStore: MediaStore;
   /** Null without a store adapter, in which case every purchase is refused. */
@@ -22,9 +25,14 @@ export interface ServerContext {
 }
 
 export function createContext(settings: Settings): ServerContext {
+  const database = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   return {
     settings,
-    database: openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    database,
+    jobQueue: new PgBoss({
+      db: { executeSql: (text, values) => database.$client.query(text, values) },
+      schedule: false,
+    }),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     mediaStore: new MediaStore(settings.MEDIA_DIRECTORY),
     purchaseVerifier: null,

@@ -11,6 +11,7 @@ import { registerProfileRoutes } from "./profile/routes";
 import { registerPurchaseRoutes } from "./purchases/routes";
 import { registerPronunciationRoutes } from "./pronunciation/routes";
 import { registerReportRoutes } from "./reports/routes";
+import { registerStudioRoutes } from "./studio/routes";
 import { registerSyncRoutes } from "./sync/routes";
 import { registerUserRoutes } from "./users/routes";
 
@@ -29,4 +30,5 @@ export function registerRoutes(app: FastifyInstance): void {
   registerCourseRoutes(app);
   registerReportRoutes(app);
   registerEditorRoutes(app);
+  registerStudioRoutes(app);
 }

@@ -34,6 +34,8 @@ export const settingsSchema = z.object({
   SCORER_THREAD_COUNT: z.coerce.number().int().min(1).default(2),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   MEDIA_DIRECTORY: directorySchema.prefault(".data/media"),
+  FFMPEG_PATH: z.string().default("ffmpeg"),
+  FFPROBE_PATH: z.string().default("ffprobe"),
   COURSE_DIRECTORY: directorySchema.prefault("course"),
   WEB_DIRECTORY: directorySchema.optional(),
   VOICES_DIRECTORY: directorySchema.optional(),

@@ -8,6 +8,7 @@ import { closeDatabase } from "./database/database";
 import { unwrapQueryError } from "./database/errors";
 import { migrateDatabase } from "./database/migrateDatabase";
 import { listenOnPort } from "./http/listenOnPort";
+import { startRenderWorker } from "./studio/renderQueue";
 
 export interface RunningServer {
   app: FastifyInstance;
@@ -42,6 +43,7 @@ export async function startServer(
   const app = await buildApp(context);
   await loadAndLogCourse(app);
   await beforeListen?.();
+  const renderWorker = await startRenderWorker(app);
   const port = await listenOnPort(app, HOST, PORT);
   const cleanupTimer = scheduleCleanup(app);
   return {
@@ -49,6 +51,7 @@ export async function startServer(
     port,
     async close() {
       clearInterval(cleanupTimer);
+      await renderWorker.stop();
       await app.close();
       await closeDatabase(context.database);
     },

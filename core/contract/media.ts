@@ -30,6 +30,7 @@ export const videoSchema = z.object({
   url: z.string(),
   posterUrl: z.string().nullable(),
   byteCount: z.int(),
+  durationSec: z.number(),
   spanishEndSec: z.number(),
   cues: z.array(cueSchema),
 });

@@ -20,3 +20,16 @@ export const getPrivateFileEndpoint = defineEndpoint({
   access: "learner",
   params: fileParamsSchema,
 });
+
+export const getProtectedFileEndpoint = defineEndpoint({
+  method: "GET",
+  path: "/media/protected/:fileName",
+  summary: "Download a video or poster by its signed URL. 403 when it is expired or altered",
+  access: "public",
+  params: fileParamsSchema,
+  query: z.object({
+    /** Unix time in seconds. */
+    expires: z.coerce.number<number>().int().default(0),
+    signature: z.string().max(64).default(""),
+  }),
+});

@@ -58,6 +58,8 @@ export const words = pgTable(
     /** Null for an extra, and for a word that was removed from the course files. */
     levelId: integer().references(() => levels.id),
     courseOrder: integer().notNull(),
+    /** Set while the word has a published video. */
+    videoId: uuid().unique("words_video_id_unique"),
     /** False after a withdrawal. The word is then in no list, and its dictionary card stays open. */
     published: boolean().notNull().default(true),
   },

@@ -25,7 +25,7 @@ export async function serializeWords(
     partOfSpeech: row.partOfSpeech,
     measureWords: row.measureWords,
     levelId: row.levelId,
-    videoId: null,
+    videoId: row.videoId,
     audioUrl: recordings[getKey(row)]?.url ?? null,
   }));
 }

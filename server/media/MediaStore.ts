@@ -1,6 +1,6 @@
 import { getPrivateFileEndpoint, getPublicFileEndpoint } from "@tonada/core/contract/mediaFile";
 import { randomBytes } from "node:crypto";
-import { mkdir, rename, rm, writeFile } from "node:fs/promises";
+import { copyFile, mkdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { hashContent } from "../hashing";
 import { ApiError } from "../http/ApiError";
@@ -41,13 +41,20 @@ async function writeFileAtomically(filePath: string, content: Uint8Array): Promi
  */
 export class MediaStore {
   readonly publicDirectory: string;
+  /** Videos, posters and takes, which only a signed URL reaches. */
+  readonly protectedDirectory: string;
 
   constructor(readonly rootDirectory: string) {
     this.publicDirectory = path.join(rootDirectory, "public");
+    this.protectedDirectory = path.join(rootDirectory, "protected");
   }
 
   getPublicFilePath(fileName: string): string {
     return path.join(this.publicDirectory, fileName);
+  }
+
+  getProtectedFilePath(fileName: string): string {
+    return path.join(this.protectedDirectory, fileName);
   }
 
   getPrivateDirectory(userId: string): string {
@@ -71,6 +78,20 @@ export class MediaStore {
     const filePath = this.getPrivateFilePath(userId, fileName);
     await writeFileAtomically(filePath, content).catch(throwStorageError);
     return fileName;
+  }
+
+  /** Copies the file at `sourcePath`. Returns the file name, which is random. */
+  async saveProtectedFile(sourcePath: string, extension: string): Promise<string> {
+    const fileName = `${createRandomName()}.${extension}`;
+    await mkdir(this.protectedDirectory, { recursive: true }).catch(throwStorageError);
+    await copyFile(sourcePath, this.getProtectedFilePath(fileName)).catch(throwStorageError);
+    return fileName;
+  }
+
+  async removeProtectedFiles(fileNames: readonly string[]): Promise<void> {
+    for (const fileName of fileNames) {
+      await rm(this.getProtectedFilePath(fileName), { force: true }).catch(throwStorageError);
+    }
   }
 
   async removePrivateFile(userId: string, fileName: string): Promise<void> {

@@ -96,7 +96,9 @@ CREATE TABLE "words" (
 	"synonym_ids" jsonb NOT NULL,
 	"level_id" integer,
 	"course_order" integer NOT NULL,
-	"published" boolean DEFAULT true NOT NULL
+	"video_id" uuid,
+	"published" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "words_video_id_unique" UNIQUE("video_id")
 );
 --> statement-breakpoint
 CREATE TABLE "diplomas" (
@@ -226,6 +228,34 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_recordingKey_unique" UNIQUE("recording_key")
 );
 --> statement-breakpoint
+CREATE TABLE "renders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"editor_id" uuid,
+	"updated_at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"progress" double precision DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"sources" jsonb NOT NULL,
+	"output" jsonb,
+	"waveform" json DEFAULT '[]'::json NOT NULL,
+	"spanish_end_sec" double precision DEFAULT 0 NOT NULL,
+	"cues" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"recording" jsonb,
+	"imported_recording" jsonb,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "takes" (
+	"subject_id" uuid NOT NULL,
+	"editor_id" uuid,
+	"updated_at" timestamp with time zone NOT NULL,
+	"part" text NOT NULL,
+	"source" jsonb NOT NULL,
+	CONSTRAINT "takes_pk" PRIMARY KEY("subject_id","part")
+);
+--> statement-breakpoint
 CREATE TABLE "facts" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -340,6 +370,8 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_word_id_words_id_fk" FOREIGN KEY ("word_id") REFERENCES "public"."words"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "renders" ADD CONSTRAINT "renders_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "takes" ADD CONSTRAINT "takes_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facts" ADD CONSTRAINT "facts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handwriting_attempts" ADD CONSTRAINT "handwriting_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "learner_summaries" ADD CONSTRAINT "learner_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -360,6 +392,7 @@ CREATE INDEX "pronunciation_attempts_user_index" ON "pronunciation_attempts" USI
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_status_index" ON "reports" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "reports_user_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "renders_subject_index" ON "renders" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "facts_word_index" ON "facts" USING btree ("user_id","word_id") WHERE word_id is not null;--> statement-breakpoint
 CREATE INDEX "lesson_progress_revision_index" ON "lesson_progress" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "review_cards_revision_index" ON "review_cards" USING btree ("user_id","revision");--> statement-breakpoint

@@ -41,6 +41,7 @@ const video = {
   url: "/media/horse.mp4?signature=1",
   posterUrl: null,
   byteCount,
+  durationSec: 8,
   spanishEndSec: 5,
   cues: [],
 };
