@@ -60,9 +60,14 @@ export async function findPublishedCharacter(
 }
 
 /** Characters without stroke data are absent from the result. */
-export async function findCharacters(hanziList: readonly string[]): Promise<Character[]> {
-  const characters = await Promise.all(
-    [...new Set(hanziList)].map((hanzi) => findCharacter(hanzi)),
-  );
-  return characters.filter((character) => character !== null);
+export async function findCharacters(
+  database: Queryable,
+  hanziList: readonly string[],
+): Promise<Character[]> {
+  const foundCharacters: Character[] = [];
+  for (const hanzi of new Set(hanziList)) {
+    const character = await findPublishedCharacter(database, hanzi);
+    if (character) foundCharacters.push(character);
+  }
+  return foundCharacters;
 }

@@ -1,5 +1,6 @@
 import { pointSchema } from "@tonada/core/contract/character";
 import { characterDraftSchema, type CharacterDraft } from "@tonada/core/contract/editor/character";
+import type { DocumentStatuses } from "@tonada/core/contract/editor/document";
 import type { CharacterData } from "@tonada/core/course/characterData";
 import { measureLength } from "@tonada/core/handwriting/polyline";
 import { readFile } from "node:fs/promises";
@@ -9,6 +10,7 @@ import { convertStrokes, findPublishedCharacter } from "../course/characters";
 import { characters } from "../course/tables";
 import type { Queryable } from "../database/database";
 import { ApiError } from "../http/ApiError";
+import { getStatuses, indexDocumentRows } from "./documents/documentRows";
 import type { DocumentType } from "./documents/DocumentType";
 
 const strokeFileSchema = z
@@ -79,3 +81,15 @@ export const characterDocumentType: DocumentType<CharacterDraft> = {
     throw new ApiError(409, "character_in_use", message);
   },
 };
+
+export async function listEditedCharacters(
+  database: Queryable,
+): Promise<(DocumentStatuses & { hanzi: string })[]> {
+  const rowsByHanzi = await indexDocumentRows(database, "character");
+  return Promise.all(
+    [...rowsByHanzi].map(async ([hanzi, row]) => {
+      const stored = await characterDocumentType.findStored(database, hanzi);
+      return { hanzi, ...getStatuses(stored, row) };
+    }),
+  );
+}

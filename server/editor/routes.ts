@@ -1,5 +1,6 @@
 import {
   characterDocumentEndpoints,
+  listEditedCharactersEndpoint,
   readStrokeFileEndpoint,
 } from "@tonada/core/contract/editor/character";
 import { getOverviewEndpoint } from "@tonada/core/contract/editor/overview";
@@ -7,7 +8,7 @@ import type { FastifyInstance } from "fastify";
 import { BYTES_PER_MEGABYTE } from "../http/readUpload";
 import { registerEndpoint } from "../http/registerEndpoint";
 import { registerAccountRoutes } from "./accountRoutes";
-import { characterDocumentType, readStrokeFile } from "./characters";
+import { characterDocumentType, listEditedCharacters, readStrokeFile } from "./characters";
 import { registerDocumentRoutes } from "./documents/routes";
 import { registerLessonRoutes } from "./lessons/routes";
 import { getOverview } from "./overview";
@@ -20,6 +21,9 @@ export function registerEditorRoutes(app: FastifyInstance): void {
   registerWordRoutes(app);
   registerWordSheetRoutes(app);
   registerDocumentRoutes(app, characterDocumentEndpoints, characterDocumentType);
+  registerEndpoint(app, listEditedCharactersEndpoint, async ({ context }) => ({
+    characters: await listEditedCharacters(context.database),
+  }));
   registerEndpoint(app, readStrokeFileEndpoint, ({ file }) => readStrokeFile(file.path), {
     maxFileBytes: BYTES_PER_MEGABYTE,
   });

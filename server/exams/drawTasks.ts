@@ -43,9 +43,15 @@ function listLessonRecordingKeys({ steps, sentences }: ExamLesson): string[] {
   ];
 }
 
-async function loadStrokeCounts(sample: readonly ExamLesson[]): Promise<Map<string, number>> {
+async function loadStrokeCounts(
+  database: Queryable,
+  sample: readonly ExamLesson[],
+): Promise<Map<string, number>> {
   const steps = sample.flatMap(listCharacterSteps);
-  const characters = await findCharacters(steps.map(({ word }) => word.simplified));
+  const characters = await findCharacters(
+    database,
+    steps.map(({ word }) => word.simplified),
+  );
   return new Map(characters.map(({ hanzi, strokes }) => [hanzi, strokes.length]));
 }
 
@@ -67,7 +73,7 @@ export async function drawTasks(
     lastTaughtOrder: Infinity,
     focusWords: [],
     recordings: await findRecordings(database, sample.flatMap(listLessonRecordingKeys)),
-    strokeCounts: await loadStrokeCounts(sample),
+    strokeCounts: await loadStrokeCounts(database, sample),
   });
   const expectedCount = format.parts.reduce((sum, part) => sum + part.questionCount, 0);
   if (tasks.length === expectedCount) return tasks;

@@ -31,7 +31,10 @@ export function gradeSitting(
     if (sitting.grade) return sitting;
 
     const { tasks, answers, levelId } = sitting;
-    const characters = await findCharacters(tasks.flatMap(({ item }) => listAcceptedHanzi(item)));
+    const characters = await findCharacters(
+      transaction,
+      tasks.flatMap(({ item }) => listAcceptedHanzi(item)),
+    );
     const grade = gradeExam(tasks, answers, characters);
     await transaction.update(examSittings).set({ grade }).where(eq(examSittings.id, id));
     if (isPassingScore(grade.score)) {

@@ -1,5 +1,5 @@
 export interface OutgoingFile {
   name: string;
-  mimeType: "application/json" | "application/pdf";
+  mimeType: "application/json" | "application/pdf" | "application/octet-stream";
   content: string | Uint8Array<ArrayBuffer>;
 }

@@ -3,7 +3,11 @@ import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import type { OutgoingFile } from "./OutgoingFile";
 
-const TYPE_IDENTIFIERS = { "application/json": "public.json", "application/pdf": "com.adobe.pdf" };
+const TYPE_IDENTIFIERS = {
+  "application/json": "public.json",
+  "application/pdf": "com.adobe.pdf",
+  "application/octet-stream": "public.data",
+};
 
 /** What `exportFile` does on this platform, for the label of its button. */
 export const EXPORT_METHOD: "share" | "download" = "share";

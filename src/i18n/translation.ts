@@ -17,6 +17,7 @@ import { phonetics } from "./es/phonetics";
 import { premium } from "./es/premium";
 import { profile } from "./es/profile";
 import { reminders } from "./es/reminders";
+import { report } from "./es/report";
 import { review } from "./es/review";
 import { rewards } from "./es/rewards";
 import { sync } from "./es/sync";
@@ -44,6 +45,7 @@ export const translation = {
   profile,
   pronunciation,
   reminders,
+  report,
   review,
   rewards,
   sync,

@@ -70,6 +70,7 @@ describe("a dry run", () => {
     ["狗,gou3,perro,animal,1", "Categoría:"],
     ["狗,gou3,perro,sustantivo,7", "Nivel:"],
     ["狗,gou3,perro,sustantivo,uno", "Nivel:"],
+    ["狗,gou3,perro,sustantivo,", "Nivel:"],
     ["perro,gou3,perro,sustantivo,1", "Simplificado:"],
     ["?,gou3,perro,sustantivo,1", "se perdieron al guardar"],
     ["狗,gou3,perro,can,sustantivo,1", "más celdas que el encabezado"],
@@ -78,6 +79,12 @@ describe("a dry run", () => {
     const { rows } = await checkImport(CLEAN_CSV + line);
     const details = [expect.stringContaining(expectedText)];
     expect(rows.at(-1)).toMatchObject({ rowNumber: 5, outcome: "failed", details });
+  });
+
+  test("reads the full-width letters, digits and semicolon of a Chinese keyboard", async () => {
+    const [expectedDetails] = await listDetails(CLEAN_CSV);
+    const csv = `${HEADER}\n头发,ｔｏｕ２ｆａ５,pelo；cabello,sustantivo,ＨＳＫ２`;
+    expect(await listDetails(csv)).toEqual([expectedDetails]);
   });
 
   test("reports a word that has a draft", async () => {

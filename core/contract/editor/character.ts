@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { hanziSchema } from "../character";
 import { defineEndpoint } from "../endpoint";
-import { defineDocumentEndpoints } from "./document";
+import { defineDocumentEndpoints, documentStatusesSchema } from "./document";
 
 /** Stroke data may overshoot the 1024 grid a little. */
 const coordinateSchema = z.number().min(-256).max(1280);
@@ -29,6 +29,16 @@ export const characterDocumentEndpoints = defineDocumentEndpoints(
   hanziSchema,
   characterDraftSchema,
 );
+
+export const listEditedCharactersEndpoint = defineEndpoint({
+  method: "GET",
+  path: "/editor/characters",
+  summary: "List the characters that editors have changed",
+  access: "editor",
+  response: z.object({
+    characters: z.array(documentStatusesSchema.extend({ hanzi: hanziSchema })),
+  }),
+});
 
 export const readStrokeFileEndpoint = defineEndpoint({
   method: "POST",

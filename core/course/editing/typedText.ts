@@ -17,6 +17,10 @@ const CHINESE_PUNCTUATION: Record<string, string> = {
 /** Unresolved text stays in the result as a token without a reading; see `listUnknownWords`. */
 function ignoreError(): void {}
 
+export function listHanzi(text: string): string[] {
+  return (text.match(HANZI_RUN_PATTERN) ?? []).flatMap((run) => [...run]);
+}
+
 function formatTypedToken(token: Token): string {
   return token.simplified || `{${token.pinyinNumbered}}`;
 }
@@ -79,10 +83,16 @@ export function resolveTypedSentence(
   return keepChosenReadings(resolveSentence(keys, lexicon, ignoreError), previous);
 }
 
+/** `tokens` has one token for each of `listProseTokens(text)`. */
+export function replaceProseTokens(text: RichText, tokens: readonly Token[]): RichText {
+  const remaining = [...tokens];
+  return text.map((run) => (typeof run === "string" ? run : remaining.splice(0, run.length)));
+}
+
 export function resolveTypedProse(text: string, previous: RichText, lexicon: Lexicon): RichText {
   const runs = resolveProse(text, { lexicon, topicWords: [], report: ignoreError });
   const tokens = keepChosenReadings(listProseTokens(runs), listProseTokens(previous));
-  return runs.map((run) => (typeof run === "string" ? run : tokens.splice(0, run.length)));
+  return replaceProseTokens(runs, tokens);
 }
 
 /** Separate words or characters, which need not be in the lexicon and keep their own tones. */

@@ -32,12 +32,18 @@ export function findColumn(header: string): Column | undefined {
   );
 }
 
+/** A Chinese keyboard types these in their full-width form. */
+const FULL_WIDTH_PATTERN = /[０-９Ａ-Ｚａ-ｚ]/g;
+/** Control and format characters, except the joiner inside an emoji. */
+const INVISIBLE_PATTERN = /(?!\u200d)[\p{Cf}\p{Cc}]/gu;
+
 /** Removes invisible characters, extra white space and the apostrophe that escapes a formula. */
 export function cleanCell(text: string): string {
   return text
     .normalize("NFC")
     .replace(/\s+/g, " ")
-    .replace(/[\p{Cf}\p{Cc}]/gu, "")
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize("NFKC"))
+    .replace(INVISIBLE_PATTERN, "")
     .trim()
     .replace(/^'(?=[=+\-@])/, "");
 }

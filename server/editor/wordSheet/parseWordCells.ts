@@ -17,7 +17,7 @@ function parseLevel(text: string): number | null {
 
 function createNewWord(simplified: string): Partial<WordDraft> {
   const emptyFields = { spanishMeanings: [], measureWords: [], explanation: [], synonymIds: [] };
-  return { ...proposeWordForms(simplified), ...emptyFields, levelId: null };
+  return { ...proposeWordForms(simplified), ...emptyFields };
 }
 
 /**
@@ -33,7 +33,7 @@ export function parseWordCells(
     simplified: (text) => text,
     traditional: (text) => text,
     pinyinNumbered: (text) => parsePinyin(text, cells.simplified) ?? "",
-    spanishMeanings: splitMeanings,
+    spanishMeanings: (text) => splitMeanings(text.replaceAll("；", ";")),
     partOfSpeech: (text) =>
       partOfSpeechSchema.options.find((option) => foldText(option) === foldText(text)),
     levelId: parseLevel,

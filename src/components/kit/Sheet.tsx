@@ -17,12 +17,14 @@ const DISMISS_DRAG_DISTANCE = 100;
 
 interface SheetProps {
   title: string;
+  /** A small button in the top bar. */
+  action?: ReactNode;
   /** Usually a `ScreenBody`. */
   children: ReactNode;
 }
 
 /** The content of a route that is presented as a `transparentModal`. */
-export function Sheet({ title, children }: SheetProps): ReactNode {
+export function Sheet({ title, action, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
@@ -54,7 +56,7 @@ export function Sheet({ title, children }: SheetProps): ReactNode {
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              <TopBar title={title} exit="close" />
+              <TopBar title={title} action={action} exit="close" />
             </View>
           </GestureDetector>
           {children}

@@ -12,6 +12,8 @@ interface TopBarProps {
   title?: string;
   /** Shown under the title or instead of it, such as a progress bar. */
   children?: ReactNode;
+  /** A small button before the switches. */
+  action?: ReactNode;
   exit?: "back" | "close";
   onExit?: () => void;
 }
@@ -19,6 +21,7 @@ interface TopBarProps {
 export function TopBar({
   title,
   children,
+  action,
   exit = "back",
   onExit = goBack,
 }: TopBarProps): ReactNode {
@@ -38,6 +41,7 @@ export function TopBar({
         )}
         {children}
       </Column>
+      {action}
       <ScriptSwitches />
     </Row>
   );

@@ -1,10 +1,12 @@
 import type { Answer, GameItem } from "@tonada/core/contract/game";
 import type { LessonBundle } from "@tonada/core/contract/lesson";
+import type { ReportSubject } from "@tonada/core/contract/report";
 import {
   answerItem,
   completeTask,
   listRunTasks,
   type LessonRun,
+  type RunTask,
 } from "@tonada/core/rules/lessonRun";
 import { XP_AMOUNTS } from "@tonada/core/rules/xp";
 import { useState, type ReactNode } from "react";
@@ -14,6 +16,7 @@ import { showNotice } from "@/src/components/kit/Notice";
 import { ProgressBar } from "@/src/components/kit/ProgressBar";
 import { ScreenFrame } from "@/src/components/kit/Screen";
 import { TopBar } from "@/src/components/kit/TopBar";
+import { ReportButton } from "@/src/components/reports/ReportButton";
 import { RecordingsContext } from "@/src/media/useNativeSpeech";
 import type { FactDraft } from "@tonada/core/contract/fact";
 import { LessonBundleContext } from "./LessonBundleContext";
@@ -27,6 +30,12 @@ interface LessonPlayerProps {
   onProgress?: (run: LessonRun, fact?: FactDraft) => Promise<void>;
   onExit?: () => void;
   renderSummary: (run: LessonRun) => ReactNode;
+}
+
+function getReportSubject(lessonId: string, task: RunTask): ReportSubject {
+  const content = task.kind === "item" ? task.item : task;
+  const wordId = "wordId" in content ? content.wordId : null;
+  return { lessonId, taskId: content.id, ...(wordId && { wordId }) };
 }
 
 export function LessonPlayer({
@@ -92,7 +101,11 @@ export function LessonPlayer({
   };
 
   const header = (
-    <TopBar exit="close" onExit={onExit}>
+    <TopBar
+      exit="close"
+      onExit={onExit}
+      action={task && <ReportButton subject={getReportSubject(lesson.id, task)} />}
+    >
       <ProgressBar
         fraction={run.taskIndex / tasks.length}
         accessibilityLabel={t("lesson.progress")}

@@ -15,6 +15,7 @@ import { QueryView } from "@/src/components/kit/QueryView";
 import { ScreenBody } from "@/src/components/kit/Screen";
 import { Sheet } from "@/src/components/kit/Sheet";
 import { Card } from "@/src/components/kit/Surface";
+import { ReportButton } from "@/src/components/reports/ReportButton";
 
 /** A word's id, or the forms of a character or component that is not a word. */
 const paramsSchema = z.object({
@@ -68,8 +69,11 @@ function CharacterBody({
 export function DictionaryScreen(): ReactNode {
   const { t } = useTranslation();
   const { characterIndex, ...token } = paramsSchema.parse(useLocalSearchParams());
+  const subject = token.wordId
+    ? { wordId: token.wordId }
+    : { hanzi: [...token.simplified][characterIndex] };
   return (
-    <Sheet title={t("dictionary.title")}>
+    <Sheet title={t("dictionary.title")} action={<ReportButton subject={subject} />}>
       {token.wordId ? (
         <WordBody key={token.wordId} wordId={token.wordId} characterIndex={characterIndex} />
       ) : (

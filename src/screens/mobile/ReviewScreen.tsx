@@ -4,17 +4,22 @@ import { useTranslation } from "react-i18next";
 import { ScreenBody, ScreenFrame } from "@/src/components/kit/Screen";
 import { StatusCard } from "@/src/components/kit/StatusCard";
 import { TopBar } from "@/src/components/kit/TopBar";
+import { ReportButton } from "@/src/components/reports/ReportButton";
 import { ReviewCardView } from "@/src/components/review/ReviewCardView";
 import { ReviewSummary } from "@/src/components/review/ReviewSummary";
 import { useNextReviewText } from "@/src/components/review/useNextReviewText";
-import { useReviewSession } from "@/src/review/useReviewSession";
+import { useReviewSession, type ReviewSession } from "@/src/review/useReviewSession";
 import { useDueCards } from "@/src/sync/useLearnerState";
 
-function ReviewSessionView({ onRestart }: { onRestart: () => void }): ReactNode {
+interface ReviewBodyProps {
+  session: ReviewSession;
+  onRestart: () => void;
+}
+
+function ReviewBody({ session, onRestart }: ReviewBodyProps): ReactNode {
   const { t } = useTranslation();
   const dueCards = useDueCards();
   const nextReview = useNextReviewText();
-  const session = useReviewSession(dueCards);
   const [entry] = session.queue;
 
   if (entry)
@@ -43,12 +48,21 @@ function ReviewSessionView({ onRestart }: { onRestart: () => void }): ReactNode 
   );
 }
 
-export function ReviewScreen(): ReactNode {
+function ReviewSessionView({ onRestart }: { onRestart: () => void }): ReactNode {
   const { t } = useTranslation();
+  const session = useReviewSession(useDueCards());
+  const [entry] = session.queue;
+  const reportButton = entry && <ReportButton subject={{ wordId: entry.card.wordId }} />;
+  return (
+    <ScreenFrame header={<TopBar title={t("review.title")} action={reportButton} exit="close" />}>
+      <ReviewBody session={session} onRestart={onRestart} />
+    </ScreenFrame>
+  );
+}
+
+export function ReviewScreen(): ReactNode {
   const [sessionCount, setSessionCount] = useState(1);
   return (
-    <ScreenFrame header={<TopBar title={t("review.title")} exit="close" />}>
-      <ReviewSessionView key={sessionCount} onRestart={() => setSessionCount(sessionCount + 1)} />
-    </ScreenFrame>
+    <ReviewSessionView key={sessionCount} onRestart={() => setSessionCount(sessionCount + 1)} />
   );
 }

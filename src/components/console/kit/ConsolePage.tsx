@@ -14,6 +14,8 @@ interface ConsolePageProps {
   subtitle?: string;
   /** Buttons at the right of the title. */
   actions?: ReactNode;
+  /** Stays at the bottom while the page scrolls. */
+  footer?: ReactNode;
   width?: ContentWidth;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function ConsolePage({
   title,
   subtitle,
   actions,
+  footer,
   width = "wide",
   children,
 }: ConsolePageProps): ReactNode {
@@ -30,7 +33,7 @@ export function ConsolePage({
   const { page, id } = useLocalSearchParams<{ page: string; id?: string }>();
   const closeDetail = (): void => (router.canGoBack() ? router.back() : openConsolePage(page));
   return (
-    <ScreenBody width={width}>
+    <ScreenBody width={width} footer={footer}>
       <Row gap="card" wraps style={styles.header}>
         {id !== undefined && (
           <IconButton
