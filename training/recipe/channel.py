@@ -29,7 +29,7 @@ def draw_curves(batch: Tensor, point_count: int, length: int) -> Tensor:
 
 
 def to_amplitude(decibels: Tensor) -> Tensor:
-    return 10 ** (decibels / 20)
+    return torch.exp(decibels * (math.log(10) / 20))
 
 
 def normalize_power(waveforms: Tensor) -> Tensor:
@@ -46,15 +46,17 @@ def draw_impulse_responses(waveforms: Tensor) -> Tensor:
 
 
 def apply_filters(waveforms: Tensor) -> Tensor:
-    """Apply reverberation, equalisation, and high-pass and low-pass filters."""
+    """Apply reverberation, equalisation, and Butterworth high-pass and low-pass filters."""
     length = waveforms.shape[1] + IMPULSE_RESPONSE_LENGTH
     frequencies_hz = torch.fft.rfftfreq(length, 1 / SAMPLE_RATE, device=waveforms.device) + 1
     # The square root makes the equaliser's bands narrower at low frequencies.
     band_indices = (511 * (frequencies_hz / frequencies_hz[-1]).sqrt()).long()
     equalizer = draw_curves(waveforms, 9, 512)[:, band_indices] * draw_uniform(waveforms, 0, 7)
-    high_pass = 1 + (draw_uniform(waveforms, 3, 17) ** 2 / frequencies_hz) ** 4
-    low_pass = 1 + (frequencies_hz / draw_uniform(waveforms, 4_800, 20_000)) ** 24
-    gains = to_amplitude(equalizer) * (high_pass * low_pass).rsqrt()
+    high_pass = torch.sigmoid(4 * torch.log(frequencies_hz / draw_uniform(waveforms, 3, 17) ** 2))
+    low_pass = torch.sigmoid(
+        24 * torch.log(draw_uniform(waveforms, 4_800, 20_000) / frequencies_hz)
+    )
+    gains = to_amplitude(equalizer) * (high_pass * low_pass).sqrt()
     response = torch.fft.rfft(draw_impulse_responses(waveforms), length) * gains
     return torch.fft.irfft(torch.fft.rfft(waveforms, length) * response)[:, : waveforms.shape[1]]
 
@@ -63,12 +65,12 @@ def draw_room_noise(waveforms: Tensor) -> Tensor:
     """Return unit-power coloured noise, sometimes with a varying level or with mains hum."""
     length = waveforms.shape[1]
     frequencies_hz = torch.fft.rfftfreq(length, 1 / SAMPLE_RATE, device=waveforms.device)
-    gains = (frequencies_hz + 40) ** draw_uniform(waveforms, -1.1, 0.1)
+    gains = torch.exp((frequencies_hz + 40).log() * draw_uniform(waveforms, -1.1, 0.1))
     gains *= to_amplitude(draw_curves(waveforms, 24, gains.shape[1]) * draw_uniform(gains, 0, 6))
     noise = normalize_power(torch.fft.irfft(torch.randn_like(gains, dtype=torch.cfloat) * gains))
     noise *= to_amplitude(5 * draw_curves(waveforms, 10, length) * draw_mask(waveforms, 0.3))
     times = torch.arange(length, device=waveforms.device) / SAMPLE_RATE
-    hum = torch.sin(2 * math.pi * times * draw_uniform(waveforms, 48, 125)) ** 5
+    hum = torch.sin(2 * math.pi * times * draw_uniform(waveforms, 48, 125)) ** 3
     return normalize_power(noise + 3 * hum * draw_mask(waveforms, 0.08))
 
 
@@ -101,13 +103,13 @@ def simulate_channel(waveforms: Tensor, extents: Tensor) -> Tensor:
     return mixture.masked_fill(is_padding, 0)
 
 
-def distort_bands(log_mel: Tensor) -> Tensor:
+def distort_bands(log_mel: Tensor, mask_count: int) -> Tensor:
     """Warp the frequency axis unevenly, as vocal tracts differ, and mask random bands."""
     band_count = log_mel.shape[1]
     bands = torch.arange(band_count, device=log_mel.device)
     positions = (bands + 0.8 * draw_curves(log_mel, 6, band_count)).clamp(0, band_count - 1)
     weights = (1 - (positions[:, :, None] - bands).abs()).clamp(min=0)
-    for _ in range(2):
+    for _ in range(mask_count):
         distances = (bands - draw_uniform(log_mel, 0, band_count)).abs()
         weights *= (distances > draw_uniform(log_mel, -2, 6))[:, :, None]
     return weights @ log_mel

@@ -13,6 +13,7 @@ from recipe.units import FINALS, INITIALS, STATES, TONES
 
 HEAD_COUNT = 4
 KERNEL_SIZE = 7
+PITCH_CHANNELS = 8
 # The encoder runs on groups of this many output frames, which halves its cost.
 ENCODER_STRIDE = 2
 OUTPUT_SIZES = {
@@ -30,13 +31,13 @@ class ModelSize:
     width: int
     stage_count: int
     mel_channels: int
-    pitch_channels: int
+    band_mask_count: int
     dropout: float
 
 
 MODEL_SIZES = {
-    "small": ModelSize(width=160, stage_count=2, mel_channels=16, pitch_channels=8, dropout=0),
-    "large": ModelSize(width=256, stage_count=4, mel_channels=32, pitch_channels=8, dropout=0.1),
+    "small": ModelSize(width=160, stage_count=2, mel_channels=16, band_mask_count=0, dropout=0),
+    "large": ModelSize(width=256, stage_count=4, mel_channels=32, band_mask_count=2, dropout=0.1),
 }
 
 
@@ -101,11 +102,12 @@ def create_stage(size: ModelSize) -> nn.Module:
 class AcousticModel(nn.Module):
     def __init__(self, size: ModelSize) -> None:
         super().__init__()
+        self.band_mask_count = size.band_mask_count
         self.log_mel = LogMel()
         self.pitch_salience = PitchSalience()
         self.mel_subsampler = Subsampler(1, size.mel_channels, MEL_BAND_COUNT, size.width)
         self.pitch_subsampler = Subsampler(
-            PitchSalience.channel_count, size.pitch_channels, PITCH_BIN_COUNT, size.width
+            PitchSalience.channel_count, PITCH_CHANNELS, PITCH_BIN_COUNT, size.width
         )
         stages = [create_stage(size) for _ in range(size.stage_count)]
         self.encoder = nn.Sequential(*stages, nn.LayerNorm(size.width))
@@ -115,7 +117,7 @@ class AcousticModel(nn.Module):
         """Return [batch, output frames, classes] log probabilities for each of OUTPUT_SIZES."""
         log_mel = self.log_mel(waveforms)
         if self.training:
-            log_mel = distort_bands(log_mel)
+            log_mel = distort_bands(log_mel, self.band_mask_count)
         salience = self.pitch_salience(waveforms)
         with torch.autocast(waveforms.device.type, torch.bfloat16, enabled=waveforms.is_cuda):
             frames = self.mel_subsampler(log_mel[:, None]) + self.pitch_subsampler(salience)

@@ -7,7 +7,7 @@ from torch import Tensor
 
 MOMENTUM = 0.93
 NEWTON_SCHULZ_COEFFICIENTS = (3.4445, -4.775, 2.0315)
-NEWTON_SCHULZ_STEP_COUNT = 5
+NEWTON_SCHULZ_STEP_COUNT = 4
 # The RMS of an AdamW update, so that both optimizers can share one learning rate.
 UPDATE_RMS = 0.2
 
