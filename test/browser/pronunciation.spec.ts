@@ -1,34 +1,12 @@
-import type { Page } from "@playwright/test";
-import { rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { createNiHaoWav } from "../support/syntheticSpeech";
 import { expect, test } from "./fixtures";
-import { buildLaunchOptions } from "./support/chromium";
 import { matchPronunciationStep, openLessonStep } from "./support/lessonSteps";
+import { configureMicrophone, recordSpeech } from "./support/microphone";
 
-const MICROPHONE_WAV_PATH = path.join(tmpdir(), `tonada-microphone-${process.pid}.wav`);
-const SPEECH_DURATION_MS = 1300;
-
-test.use({ launchOptions: buildLaunchOptions(MICROPHONE_WAV_PATH), permissions: ["microphone"] });
-
-test.beforeAll(() => writeFileSync(MICROPHONE_WAV_PATH, createNiHaoWav()));
-test.afterAll(() => rmSync(MICROPHONE_WAV_PATH));
+configureMicrophone();
 
 test.beforeEach(async ({ page, signIn }) => {
   await openLessonStep(page, await signIn(), matchPronunciationStep("你好"));
 });
-
-/** Holds the record button with the mouse, or with `key`. */
-async function recordSpeech(page: Page, key?: string): Promise<void> {
-  const button = page.getByRole("button", { name: "Mantén para grabar" });
-  await expect(button).toBeEnabled();
-  await (key ? button.focus() : button.hover());
-  await (key ? page.keyboard.down(key) : page.mouse.down());
-  await expect(page.getByText("Te escucho")).toBeVisible();
-  await page.waitForTimeout(SPEECH_DURATION_MS);
-  await (key ? page.keyboard.up(key) : page.mouse.up());
-}
 
 test("nǐ hǎo gets two rows of five scores, two pitch curves and advice", async ({ page }) => {
   const responsePromise = page.waitForResponse("/pronunciation", { timeout: 60_000 });

@@ -1,20 +1,7 @@
-import type { Page } from "@playwright/test";
 import logins from "../../dev/logins.json";
 import { expect, test } from "./fixtures";
 import { createEmail } from "./support/learners";
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click();
-
-async function requestCode(page: Page, email: string) {
-  await page.getByLabel("Correo").fill(email);
-  await pressButton(page, "Enviarme un código");
-}
-
-async function enterCode(page: Page, code: string) {
-  await page.getByLabel("Código", { exact: true }).fill(code);
-  await pressButton(page, "Entrar");
-}
+import { enterCode, pressButton, requestCode } from "./support/welcomeForms";
 
 test.beforeEach(({ page }) => page.goto("/"));
 

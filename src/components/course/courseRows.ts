@@ -1,6 +1,11 @@
 import type { LessonSummary } from "@tonada/core/contract/lesson";
 import type { Level } from "@tonada/core/contract/level";
-import type { LessonStatus } from "@tonada/core/rules/lessonOrder";
+import type { LearnerState } from "@tonada/core/contract/sync";
+import {
+  findNextLesson,
+  listLessonStatuses,
+  type LessonStatus,
+} from "@tonada/core/rules/lessonOrder";
 
 export interface LessonEntry {
   lesson: LessonSummary;
@@ -19,10 +24,10 @@ export interface CourseUnit {
 /** An open level's card is cut into rows, so that the list draws only the units on screen. */
 export type CourseRow =
   | { kind: "level"; key: string; level: Level }
-  | { kind: "unit"; key: string; unit: CourseUnit }
+  | { kind: "unit"; key: string; unit: CourseUnit; isCurrent: boolean }
   | { kind: "levelEnd"; key: string; level: Level };
 
-export function groupLessonsByUnit(
+function groupLessonsByUnit(
   lessons: readonly LessonSummary[],
   statuses: readonly LessonStatus[],
 ): CourseUnit[] {
@@ -43,15 +48,22 @@ export function groupLessonsByUnit(
   return units;
 }
 
-export function listCourseRows(
-  levels: readonly Level[],
-  openLevelId: number | null,
-  units: readonly CourseUnit[],
+/** `lessons` is null for a level that is folded. */
+export function listLevelRows(
+  level: Level,
+  lessons: readonly LessonSummary[] | null,
+  state: LearnerState,
 ): CourseRow[] {
-  return levels.flatMap((level): CourseRow[] => {
-    const levelRow: CourseRow = { kind: "level", key: `level-${level.id}`, level };
-    if (level.id !== openLevelId) return [levelRow];
-    const unitRows = units.map((unit): CourseRow => ({ kind: "unit", key: unit.id, unit }));
-    return [levelRow, ...unitRows, { kind: "levelEnd", key: `end-${level.id}`, level }];
-  });
+  const levelRow: CourseRow = { kind: "level", key: `level-${level.id}`, level };
+  if (!lessons) return [levelRow];
+  const currentUnitNumber = findNextLesson(lessons, state)?.unitNumber;
+  const unitRows = groupLessonsByUnit(lessons, listLessonStatuses(lessons, state)).map(
+    (unit): CourseRow => ({
+      kind: "unit",
+      key: unit.id,
+      unit,
+      isCurrent: unit.unitNumber === currentUnitNumber,
+    }),
+  );
+  return [levelRow, ...unitRows, { kind: "levelEnd", key: `end-${level.id}`, level }];
 }

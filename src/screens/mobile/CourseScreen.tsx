@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useQuery } from "@tanstack/react-query";
+import { FlashList } from "@shopify/flash-list";
+import { useQueries, useQuery } from "@tanstack/react-query";
+import { LEVEL_IDS } from "@tonada/core/contract/level";
 import { canAccessLevel } from "@tonada/core/rules/access";
-import { findNextLesson, listLessonStatuses } from "@tonada/core/rules/lessonOrder";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS } from "@/constants/layout";
@@ -10,11 +10,7 @@ import { useAccount } from "@/src/api/account";
 import { getLessonListQuery, levelsQuery } from "@/src/api/lessons";
 import { CardSlice } from "@/src/components/course/CardSlice";
 import { CourseOverview } from "@/src/components/course/CourseOverview";
-import {
-  groupLessonsByUnit,
-  listCourseRows,
-  type CourseRow,
-} from "@/src/components/course/courseRows";
+import { listLevelRows, type CourseRow } from "@/src/components/course/courseRows";
 import { LevelHeader } from "@/src/components/course/LevelHeader";
 import { UnitCard } from "@/src/components/course/UnitCard";
 import { useCurrentLevel } from "@/src/components/course/useCurrentLevel";
@@ -33,54 +29,54 @@ export function CourseScreen(): ReactNode {
   const state = useLearnerState();
   const now = useNow();
   const currentLevelId = useCurrentLevel().levelId;
-  const listRef = useRef<FlashListRef<CourseRow>>(null);
-  // Until the learner folds something, the current level and unit are the open ones.
-  const [selection, setSelection] = useState<{ levelId: number; isOpen: boolean }>();
-  const [unitOverrides, setUnitOverrides] = useState<Record<string, boolean>>({});
-  const { levelId, isOpen } = selection ?? { levelId: currentLevelId, isOpen: true };
-  const openLevelId = isOpen && canAccessLevel(levelId, entitlement, now) ? levelId : null;
+  // By level or unit id. Until the learner folds something, the current ones are open.
+  const [openStates, setOpenStates] = useState<Record<string, boolean>>({});
+  const setIsOpen = (id: string | number, isOpen: boolean): void =>
+    setOpenStates({ ...openStates, [id]: isOpen });
+  const isLevelOpen = (levelId: number): boolean =>
+    canAccessLevel(levelId, entitlement, now) &&
+    (openStates[levelId] ?? levelId === currentLevelId);
 
   const levels = useQuery(levelsQuery);
-  const lessonList = useQuery(getLessonListQuery(levelId));
-  const lessons = lessonList.data ?? [];
-  const units = groupLessonsByUnit(lessons, listLessonStatuses(lessons, state));
-  const currentUnitNumber = findNextLesson(lessons, state)?.unitNumber;
-
-  // Opening a level closes the one above it, which would otherwise move it off screen.
-  useEffect(() => {
-    if (selection?.isOpen) void listRef.current?.scrollToIndex({ index: selection.levelId });
-  }, [selection]);
+  const lessonLists = useQueries({
+    queries: LEVEL_IDS.map((levelId) => ({
+      ...getLessonListQuery(levelId),
+      enabled: isLevelOpen(levelId),
+    })),
+  });
+  const rows = (levels.data ?? []).flatMap((level) => {
+    const lessons = lessonLists[level.id]?.data ?? [];
+    return listLevelRows(level, isLevelOpen(level.id) ? lessons : null, state);
+  });
 
   const renderRow = (row: CourseRow): ReactNode => {
     if (row.kind === "level") {
       const { id } = row.level;
+      const isOpen = isLevelOpen(id);
       const isLocked = !canAccessLevel(id, entitlement, now);
       return (
         <LevelHeader
           level={row.level}
-          isOpen={id === openLevelId}
+          isOpen={isOpen}
           isLocked={isLocked}
-          onPress={() =>
-            isLocked ? openPaywall(id) : setSelection({ levelId: id, isOpen: id !== openLevelId })
-          }
+          onPress={() => (isLocked ? openPaywall(id) : setIsOpen(id, !isOpen))}
         />
       );
     }
     if (row.kind === "unit") {
-      const isUnitOpen = unitOverrides[row.unit.id] ?? row.unit.unitNumber === currentUnitNumber;
+      const isOpen = openStates[row.unit.id] ?? row.isCurrent;
       return (
-        <UnitCard
-          unit={row.unit}
-          isOpen={isUnitOpen}
-          onPress={() => setUnitOverrides({ ...unitOverrides, [row.unit.id]: !isUnitOpen })}
-        />
+        <UnitCard unit={row.unit} isOpen={isOpen} onPress={() => setIsOpen(row.unit.id, !isOpen)} />
       );
     }
+    const lessonList = lessonLists[row.level.id];
     return (
       <CardSlice part="bottom">
-        <QueryView query={lessonList}>
-          {({ length }) => length === 0 && <AppText>{t("course.emptyLevel")}</AppText>}
-        </QueryView>
+        {lessonList && (
+          <QueryView query={lessonList}>
+            {({ length }) => length === 0 && <AppText>{t("course.emptyLevel")}</AppText>}
+          </QueryView>
+        )}
       </CardSlice>
     );
   };
@@ -88,8 +84,7 @@ export function CourseScreen(): ReactNode {
   return (
     <ScreenFrame>
       <FlashList
-        ref={listRef}
-        data={listCourseRows(levels.data ?? [], openLevelId, units)}
+        data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={{ disabled: true }}
