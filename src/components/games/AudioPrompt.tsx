@@ -33,7 +33,7 @@ export function AudioPrompt({ tokens, isRevealed, isBesideText }: AudioPromptPro
   useAutoplay(speech, !isRevealed);
   const canListen = speech.plan !== null && !speech.hasFailed;
   // Hanzi on screen are enough to answer by. Anything else needs the sound, or else its reading.
-  const needsSound = !isBesideText || tokens.every((token) => token.simplified === "");
+  const needsSound = !isBesideText || tokens.some((token) => token.simplified === "");
   const showsReadingInstead = !isRevealed && !canListen && needsSound;
 
   return (

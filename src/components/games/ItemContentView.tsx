@@ -67,6 +67,11 @@ export function ItemContentView(props: ItemContentViewProps): ReactNode {
     case "recordings":
       return <RecordingsPrompt recordings={content.recordings} />;
     case "prose":
+      if (content.text.every((run) => typeof run !== "string")) {
+        return (
+          <ChineseText tokens={content.text.flat()} display="hanzi" {...textProps} size="small" />
+        );
+      }
       return (
         <ProseText
           text={content.text}

@@ -1,3 +1,4 @@
+import { isPunctuation } from "@tonada/core/chinese/tokens";
 import type { OrderItem } from "@tonada/core/contract/game";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,6 +26,7 @@ export function OrderTiles({
   const styles = useStyles();
   const isRevealed = solution !== undefined;
   const isRight = solution?.join() === answer.join();
+  const showsSuffix = !suffix.every(isPunctuation);
 
   const toggleTile = (index: number): void =>
     onChange(
@@ -71,7 +73,7 @@ export function OrderTiles({
         {prefix.length > 0 && <ChineseText tokens={prefix} size="small" canLookUp={isRevealed} />}
         {answer.length === 0 && <AppText variant="small">{t("games.orderHint")}</AppText>}
         {answer.map((index) => renderTile(index, !isRevealed))}
-        {suffix.length > 0 && <ChineseText tokens={suffix} size="small" canLookUp={isRevealed} />}
+        {showsSuffix && <ChineseText tokens={suffix} size="small" canLookUp={isRevealed} />}
       </Row>
       {!isRevealed && (
         <Row gap="small" justify="center" wraps role="group" aria-label={t("games.availableTiles")}>
