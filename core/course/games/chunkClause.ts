@@ -39,7 +39,9 @@ function isNominalChunk(chunk: Chunk): boolean {
 }
 
 export function isSubjectChunk(chunk: Chunk | undefined): boolean {
-  return chunk !== undefined && isNominalChunk(chunk) && !isWord(chunk.at(-1), "的");
+  // The 星期 of 昨天星期几 is a noun, but it belongs to the predicate.
+  if (chunk === undefined || chunk.every(classes.isCalendarUnit)) return false;
+  return isNominalChunk(chunk) && !isWord(chunk.at(-1), "的");
 }
 
 /** Ends in a measure word, as 三本 and 那些 do. */

@@ -44,6 +44,7 @@ test.each([
   ["a sentence adverb after the subject", "我 其实 很 忙", "[我其实 很 忙]"],
   ["a definite object", "你 认识 那个 人 吗", "你[认识 那个 人 吗]"],
   ["the members of a correlative pair", "菜 又 便宜 又 好吃", "[菜又便宜 又 好吃]"],
+  ["a question about the date", "昨天 星期 几", "[昨天 星期 几]"],
   ["another clause", "你好，我 是 学生。", "你好，[我 是 学生]。"],
   ["a time word that modifies a noun", "今天 的 菜 很 好吃", "[今天的 菜 很 好吃]"],
 ])("leaves one position for %s", (_, text, expected) => {

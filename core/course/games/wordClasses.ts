@@ -78,6 +78,7 @@ export const isTimeWord = defineClass(
 export const isClockUnit = defineClass([], "点 号 日 月");
 export const isCalendarUnit = defineClass(
   [],
-  "年 月 天 周 星期 次 学期 周末 假期 暑假 寒假 夏天 冬天",
+  `年 月 天 周 星期 次 学期 周末 假期 暑假 寒假 夏天 冬天
+  星期一 星期二 星期三 星期四 星期五 星期六 星期天 星期日`,
 );
 export const isCalendarDeterminer = defineClass([], "上 下 这 那 每 这个 那个");
