@@ -19,6 +19,7 @@ const TIME_PHRASE_CLASSES = [
   classes.isMeasureWord,
   classes.isCalendarUnit,
   classes.isCalendarDeterminer,
+  classes.isTimeSuffix,
 ];
 
 export function isTimeChunk(chunk: Chunk = []): boolean {
@@ -74,6 +75,8 @@ const PHRASE_RULES: MergeRule[] = [
   (left, [next]) =>
     isTimeChunk(left) && classes.isClockUnit(left.at(-1)) && classes.isNumeral(next),
   (left, right) => isTimeChunk(left) && isTimeChunk(right),
+  // 八月底, 十点整
+  (left, [next]) => isTimeChunk(left) && classes.isTimeSuffix(next),
   (_, [next]) => classes.isEnclitic(next),
 ];
 

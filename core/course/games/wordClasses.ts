@@ -82,3 +82,4 @@ export const isCalendarUnit = defineClass(
   星期一 星期二 星期三 星期四 星期五 星期六 星期天 星期日`,
 );
 export const isCalendarDeterminer = defineClass([], "上 下 这 那 每 这个 那个");
+export const isTimeSuffix = defineClass([], "底 初 末 整");
