@@ -11,6 +11,7 @@ import { createDatabaseIfMissing } from "./databases";
 import { localPurchaseVerifier } from "./localPurchaseVerifier";
 import { startMailbox } from "./mailbox";
 import { seedLogins } from "./seedLogins";
+import { seedSampleVideo } from "./seedSampleVideo";
 import { createTemporaryStorage } from "./temporaryStorage";
 
 const DEV_ENVIRONMENT: Environment = {
@@ -54,7 +55,10 @@ async function startDevServer(): Promise<DevServerInfo> {
     ...createContext(settings),
     purchaseVerifier: localPurchaseVerifier,
   };
-  const server = await startServer(context, () => seedLogins(context));
+  const server = await startServer(context, async () => {
+    await seedLogins(context);
+    await seedSampleVideo(context);
+  });
   cleanups.push(server.close);
 
   return {

@@ -27,7 +27,7 @@ import {
   type JoinedWord,
 } from "../pronunciation/joinedWords";
 
-const DEFAULT_WORD_COUNT = 30;
+const WORD_COUNT = 30;
 const CONCURRENCY = 3;
 const SPEECH_GAIN = 0.4;
 const NOISE_GAIN = 0.1;
@@ -78,12 +78,13 @@ function printErrors(name: string, errorsSec: number[]): void {
 }
 
 await runMain(async () => {
-  const [listPath, wordCount = DEFAULT_WORD_COUNT] = process.argv.slice(2);
-  if (!listPath) throw new StartupError("Usage: npm run eval:studio -- <list.tsv> [words per set]");
+  const [listPath, ...setNames] = process.argv.slice(2);
+  if (!listPath) throw new StartupError("Usage: npm run eval:studio -- <list.tsv> [set…]");
   await withTemporaryDirectory(async (directory) => {
     const firstPart = await storeTake(directory, "spanish", createSpeechWav("ma1"));
     const allErrorsSec: number[] = [];
-    for (const [setName, words] of drawWords(listPath, Number(wordCount))) {
+    for (const [setName, words] of drawWords(listPath, WORD_COUNT)) {
+      if (setNames.length > 0 && !setNames.includes(setName)) continue;
       const errorsSec = await pMap(
         words,
         async (clips) => measureErrors(firstPart, await joinWord(clips)),

@@ -2,7 +2,6 @@ import type { Render, RenderKind, SubjectDetail, Take } from "@tonada/core/contr
 import { getPartKind } from "@tonada/core/studio/stages";
 import { desc, eq } from "drizzle-orm";
 import type { ServerContext } from "../context";
-import { signFileUrl } from "../media/signedUrls";
 import { users } from "../users/tables";
 import { isRenderOf, serializeOutput } from "./renderRows";
 import { getSubject } from "./subjects";
@@ -17,7 +16,6 @@ async function listTakes(context: ServerContext, subjectId: string): Promise<Tak
     .orderBy(takes.updatedAt);
   return rows.map(({ take, editorName }) => ({
     part: take.part,
-    url: signFileUrl(context, take.source.fileName),
     editorName,
     updatedAt: take.updatedAt.toISOString(),
   }));

@@ -22,6 +22,7 @@ import { review } from "./es/review";
 import { rewards } from "./es/rewards";
 import { sync } from "./es/sync";
 import { pronunciation } from "./es/pronunciation";
+import { video } from "./es/video";
 import { welcome } from "./es/welcome";
 
 export const translation = {
@@ -49,5 +50,6 @@ export const translation = {
   review,
   rewards,
   sync,
+  video,
   welcome,
 };

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import type { Playback } from "./usePlayback";
 
 /** Plays once, when the component first shows. */
-export function useAutoplay({ play }: Playback, isEnabled: boolean): void {
+export function useAutoplay({ play }: Pick<Playback, "play">, isEnabled: boolean): void {
   const hasPlayedRef = useRef(false);
   useEffect(() => {
     if (!isEnabled || hasPlayedRef.current) return;

@@ -27,12 +27,7 @@ test.describe("an editor", () => {
     ]);
     await editor.publishDocument();
 
-    // A level's first lesson is open without any progress.
-    const positionPath = `/editor/lessons/${page.url().split("/").at(-1)}/position`;
-    await page.request.put(positionPath, {
-      headers: editorHeaders,
-      data: { unitNumber: 1, index: 0 },
-    });
+    await editor.moveLessonToStart(editorHeaders);
     const learner = await signIn({ isPremium: true });
     const lesson = await LessonPage.load(page, learner.headers, { levelId: 3 });
     await lesson.openLesson();

@@ -14,6 +14,7 @@ jest.mock(
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock("expo-video", () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock("@/src/storage/createDocumentStore", () => jest.requireActual("./memoryDocumentStore"));
 
 beforeEach(async () => {

@@ -69,7 +69,7 @@ const lastChangeSchema = z.object({
 });
 export type LastChange = z.infer<typeof lastChangeSchema>;
 
-const takeSchema = lastChangeSchema.extend({ part: takePartSchema, url: z.string() });
+const takeSchema = lastChangeSchema.extend({ part: takePartSchema });
 export type Take = z.infer<typeof takeSchema>;
 
 const renderSummarySchema = z.object({

@@ -5,6 +5,7 @@ import { ProseText } from "@/src/components/chinese/ProseText";
 import { WordFacts } from "@/src/components/dictionary/WordFacts";
 import { AppText } from "@/src/components/kit/AppText";
 import { Card, Panel } from "@/src/components/kit/Surface";
+import { WordVideo } from "@/src/components/video/WordVideo";
 import { useLessonBundle } from "./LessonBundleContext";
 import { SentenceCard } from "./SentenceCard";
 import { StepBody, type StepProps } from "./StepBody";
@@ -17,7 +18,11 @@ export function WordStep({ step, onDone }: StepProps<"word">): ReactNode {
       {word && (
         <Card gap="tile">
           <AppText variant="label">{t("lesson.word.label")}</AppText>
-          <WordPlayer word={word} playsOnMount />
+          {word.videoId ? (
+            <WordVideo word={word} videoId={word.videoId} />
+          ) : (
+            <WordPlayer word={word} playsOnMount />
+          )}
           {word.explanation && (
             <Panel>
               <ProseText text={word.explanation} />

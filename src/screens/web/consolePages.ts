@@ -7,6 +7,7 @@ import { LessonPage } from "./LessonPage";
 import { LessonsPage } from "./LessonsPage";
 import { OverviewPage } from "./OverviewPage";
 import { ReportsPage } from "./ReportsPage";
+import { StudioDetailPage, StudioPage } from "./StudioPage";
 import { WordPage } from "./WordPage";
 import { WordsPage } from "./WordsPage";
 
@@ -24,6 +25,7 @@ export const CONSOLE_PAGES: readonly ConsolePageEntry[] = [
   { name: "overview", labelKey: "console.overview.title", Page: OverviewPage },
   { name: "lessons", labelKey: "console.lessons.title", Page: LessonsPage, DetailPage: LessonPage },
   { name: "words", labelKey: "console.words.title", Page: WordsPage, DetailPage: WordPage },
+  { name: "studio", labelKey: "studio.title", Page: StudioPage, DetailPage: StudioDetailPage },
   {
     name: "characters",
     labelKey: "console.characters.title",

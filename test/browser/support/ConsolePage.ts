@@ -68,6 +68,16 @@ export class ConsolePage {
     await this.getButton("Crear la lección").click();
   }
 
+  /** Makes the open lesson the first of its level, which a learner can play without any progress. */
+  async moveLessonToStart(headers: Record<string, string>) {
+    const path = `/editor/lessons/${this.page.url().split("/").at(-1)}/position`;
+    await this.page.request.put(path, {
+      headers,
+      data: { unitNumber: 1, index: 0 },
+      failOnStatusCode: true,
+    });
+  }
+
   /** Adds the sentences to the first word step, which must have none, and makes games from them. */
   async writeExamples(sentences: [chinese: string, spanish: string][]) {
     await this.selectStep("Palabra");

@@ -17,12 +17,16 @@ function findChromium(): string | undefined {
  * With `microphoneWavPath`, the microphone is allowed and plays that file in a loop; without it, a
  * request for the microphone is denied. Pass the result to `test.use` at the top level of a file.
  */
-export function buildLaunchOptions(microphoneWavPath?: string): LaunchOptions {
+export function buildLaunchOptions(
+  microphoneWavPath?: string,
+  cameraY4mPath?: string,
+): LaunchOptions {
   const microphoneArgs = microphoneWavPath
     ? ["--use-fake-ui-for-media-stream", `--use-file-for-fake-audio-capture=${microphoneWavPath}`]
     : ["--deny-permission-prompts"];
+  const cameraArgs = cameraY4mPath ? [`--use-file-for-fake-video-capture=${cameraY4mPath}`] : [];
   return {
     executablePath: findChromium(),
-    args: ["--use-fake-device-for-media-stream", ...microphoneArgs],
+    args: ["--use-fake-device-for-media-stream", ...microphoneArgs, ...cameraArgs],
   };
 }

@@ -86,14 +86,20 @@ export function DateField({ label, value, onChange }: FieldProps<string>): React
 
 interface FileButtonProps extends Omit<ButtonProps, "onPress"> {
   accept: string;
+  isMultiple?: boolean;
+  /** Called once for each file. */
   onSelect: (file: File) => void;
 }
 
-export function FileButton({ accept, onSelect, ...buttonProps }: FileButtonProps): ReactNode {
+export function FileButton({
+  accept,
+  isMultiple,
+  onSelect,
+  ...buttonProps
+}: FileButtonProps): ReactNode {
   const inputRef = useRef<HTMLInputElement>(null);
   const selectFile = (input: HTMLInputElement): void => {
-    const file = input.files?.[0];
-    if (file) onSelect(file);
+    for (const file of Array.from(input.files ?? [])) onSelect(file);
     // Otherwise choosing the same file again, after correcting it, fires no event.
     input.value = "";
   };
@@ -104,6 +110,7 @@ export function FileButton({ accept, onSelect, ...buttonProps }: FileButtonProps
         ref={inputRef}
         type="file"
         accept={accept}
+        multiple={isMultiple}
         hidden
         onChange={({ target }) => selectFile(target)}
       />

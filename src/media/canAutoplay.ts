@@ -1,0 +1,3 @@
+export function canAutoplay(): boolean {
+  return true;
+}
