@@ -2,7 +2,7 @@ import { expect, test } from "./fixtures";
 import { ConsolePage, DESKTOP_VIEWPORT } from "./support/ConsolePage";
 import { LessonPage } from "./support/LessonPage";
 
-// All tests share one course, so these edit only HSK 3 and up, which no other test plays.
+// All tests share one course, so these save only what no other test plays.
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 

@@ -5,7 +5,7 @@ import type { DraftStep, DraftStepOfKind } from "../../contract/editor/lessonDra
 import type { CompiledLesson } from "../compiledCourse";
 import { createLiteralWord } from "../text/wordSyntax";
 import { checkLessonDraft, type DraftCheckContext } from "./checkLessonDraft";
-import { convertToContent, convertToDraft, type DraftContent } from "./lessonDraft";
+import { convertToContent, convertToDraft, replaceStep, type DraftContent } from "./lessonDraft";
 
 const { lessons, words } = compileSampleCourse();
 
@@ -54,6 +54,20 @@ describe("conversion", () => {
     step.sentences[0]!.tokens.shift();
     expect(buildContent(lesson, draft).sentences[0]?.id).not.toBe(lesson.content.sentences[0]?.id);
   });
+});
+
+test("editing the sentence to say also edits its pronunciation step", () => {
+  const { draft, step, listProblems } = openDraft("grammar");
+  const sentences = step.sentences.map(({ tokens }) => ({
+    tokens: tokens.slice(1),
+    spanish: "Editada",
+  }));
+  draft.steps = replaceStep(draft.steps, { ...step, sentences });
+
+  expect(draft.steps.find(({ kind }) => kind === "pronunciation")).toMatchObject({
+    spanish: "Editada",
+  });
+  expect(listProblems()).toEqual([]);
 });
 
 describe("checks", () => {

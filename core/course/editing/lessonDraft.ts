@@ -28,6 +28,27 @@ function getSentenceKey(sentence: DraftSentence): string {
   return `${getSpeechKey(sentence)}|${sentence.spanish}`;
 }
 
+/** Replaces the step with the id of `newStep`. A step that says one of its sentences follows the edit. */
+export function replaceStep(steps: readonly DraftStep[], newStep: DraftStep): DraftStep[] {
+  const oldKeys = steps
+    .filter(({ id }) => id === newStep.id)
+    .flatMap(listStepSentences)
+    .map(getSentenceKey);
+  const newSentences = listStepSentences(newStep);
+  const newKeys = newSentences.map(getSentenceKey);
+
+  const findEditedSentence = (key: string): DraftSentence | undefined => {
+    const isEditedInPlace = oldKeys.length === newKeys.length && !newKeys.includes(key);
+    return isEditedInPlace ? newSentences[oldKeys.indexOf(key)] : undefined;
+  };
+
+  return steps.map((step) => {
+    if (step.id === newStep.id) return newStep;
+    const sentence = step.kind === "pronunciation" && findEditedSentence(getSentenceKey(step));
+    return sentence ? { ...step, tokens: sentence.tokens, spanish: sentence.spanish } : step;
+  });
+}
+
 function convertToDraftStep(step: Step, { sentences, games }: LessonContent): DraftStep[] {
   const findSentences = (ids: string[]): DraftSentence[] =>
     ids

@@ -3,10 +3,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { StyleSheet } from "react-native";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, SHADOWS } from "@/constants/layout";
+import { useIsWideLayout } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Tile } from "./Surface";
+
+/** Below the top bar of a wide page, whose links a notice would otherwise cover. */
+const WIDE_TOP_OFFSET = 84;
 
 type NoticeKind = "success" | "danger";
 
@@ -31,7 +35,8 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function NoticeHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + GAPS.tile} />;
+  const offset = useIsWideLayout() ? WIDE_TOP_OFFSET : GAPS.tile;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + offset} />;
 }
 
 const styles = StyleSheet.create({

@@ -20,6 +20,9 @@ export const consoleTexts = {
     recordedWords: "Palabras con audio propio",
     reviewedWords: "Palabras revisadas por un profesor",
     reviewedLessons: "Lecciones revisadas por un profesor",
+    refresh: "Actualizar",
+    noSyllabus:
+      "Este nivel enseña tonos, pinyin y trazos. No tiene palabras ni gramática del temario.",
     ratio: "{{part}} de {{total}}",
   },
   words: {
@@ -48,7 +51,7 @@ export const consoleTexts = {
   import: {
     title: "Importar y exportar",
     heading: "Importar palabras",
-    hint: "Un archivo XLSX o CSV con las columnas Simplificado, Significados, Categoría y Nivel. Tradicional, Pinyin, Clasificadores y Explicación son opcionales. Verás los cambios antes de confirmar.",
+    hint: "Un archivo XLSX o CSV con las columnas Simplificado, Significados, Categoría y Nivel (de 0 a 5, o «extra»). Tradicional, Pinyin, Clasificadores y Explicación son opcionales. Verás los cambios antes de confirmar.",
     chooseFile: "Elegir un archivo",
     row: "Fila {{rowNumber}} · {{simplified}}",
     outcomes: { created: "Nueva", updated: "Cambia", failed: "Error" },

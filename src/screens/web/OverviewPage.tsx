@@ -7,6 +7,7 @@ import { ConsolePage } from "@/src/components/console/kit/ConsolePage";
 import { Grid } from "@/src/components/console/kit/Grid";
 import { Section } from "@/src/components/console/kit/Section";
 import { AppText } from "@/src/components/kit/AppText";
+import { Button } from "@/src/components/kit/Button";
 import { Column, Row } from "@/src/components/kit/Layout";
 import { ProgressBar } from "@/src/components/kit/ProgressBar";
 import { QueryView } from "@/src/components/kit/QueryView";
@@ -31,7 +32,10 @@ const RATIO_NAMES = [
 function LevelSection({ level }: { level: LevelOverview }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t("course.levelLabel", { levelId: level.id, title: level.title })}>
+    <Section
+      title={t("course.levelLabel", { levelId: level.id, title: level.title })}
+      hint={level.coveredWords.total === 0 ? t("console.overview.noSyllabus") : undefined}
+    >
       {RATIO_NAMES.filter((name) => level[name].total > 0).map((name) => {
         const { count, total } = level[name];
         const label = t(`console.overview.${name}`);
@@ -55,7 +59,19 @@ export function OverviewPage(): ReactNode {
   const { t } = useTranslation();
   const query = useQuery(getEditorQuery(getOverviewEndpoint, {}));
   return (
-    <ConsolePage title={t("console.overview.title")} subtitle={t("console.overview.subtitle")}>
+    <ConsolePage
+      title={t("console.overview.title")}
+      subtitle={t("console.overview.subtitle")}
+      actions={
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t("console.overview.refresh")}
+          isBusy={query.isFetching}
+          onPress={query.refetch}
+        />
+      }
+    >
       <QueryView query={query}>
         {(overview) => (
           <>

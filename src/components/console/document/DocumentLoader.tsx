@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { DocumentEndpoints, EditorDocument } from "@tonada/core/contract/editor/document";
-import type { ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import { getDocumentQuery } from "@/src/api/editor";
 import { QueryView } from "@/src/components/kit/QueryView";
 import { ScreenBody } from "@/src/components/kit/Screen";
@@ -19,7 +19,9 @@ export function DocumentLoader<Content>({
   emptyContent,
   children,
 }: DocumentLoaderProps<Content>): ReactNode {
-  const query = useQuery(getDocumentQuery(endpoints, id, emptyContent));
+  const options = getDocumentQuery(endpoints, id, emptyContent);
+  // The same document may be open lower in the stack, where its cached copy is outdated.
+  const query = useQuery({ ...options, queryKey: [...options.queryKey, useId()] });
   if (query.data) return children(query.data);
   return (
     <ScreenBody width="form" isCentered>

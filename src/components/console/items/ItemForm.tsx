@@ -3,10 +3,13 @@ import { EMPTY_CONTENTS } from "@tonada/core/course/editing/emptySteps";
 import { listModelTiles } from "@tonada/core/course/editing/orderTiles";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ChineseText } from "@/src/components/chinese/ChineseText";
 import { ItemContentView } from "@/src/components/games/ItemContentView";
 import { OptionTile } from "@/src/components/games/OptionTile";
 import { AppText } from "@/src/components/kit/AppText";
 import { Button } from "@/src/components/kit/Button";
+import { Icon } from "@/src/components/kit/Icon";
 import { Row } from "@/src/components/kit/Layout";
 import { Panel } from "@/src/components/kit/Surface";
 import { bindField, type ValueProps } from "../kit/FieldProps";
@@ -20,9 +23,14 @@ const MAX_PROMPT_COUNT = 4;
 
 /** Audio shows as its text, because the learner's view would play it on mount. */
 function ContentSummary({ content }: { content: ItemContent }): ReactNode {
-  const visibleContent: ItemContent =
-    content.kind === "audio" ? { ...content, kind: "text" } : content;
-  return <ItemContentView content={visibleContent} slot="tile" isRevealed={false} />;
+  if (content.kind !== "audio")
+    return <ItemContentView content={content} slot="tile" isRevealed={false} />;
+  return (
+    <Row gap="small">
+      <Icon name="volume-high-outline" />
+      <ChineseText tokens={content.tokens} size="small" display="reading" canLookUp={false} />
+    </Row>
+  );
 }
 
 function ItemSummary({ item }: { item: GameItem }): ReactNode {
@@ -33,7 +41,7 @@ function ItemSummary({ item }: { item: GameItem }): ReactNode {
       {item.prompt.map((content, index) => (
         <ContentSummary key={index} content={content} />
       ))}
-      <Row gap="small" align="stretch" wraps style={{ maxWidth: "100%" }}>
+      <Row gap="small" align="stretch" wraps style={styles.contents}>
         {contents.map((content, index) => (
           <OptionTile
             key={index}
@@ -105,3 +113,5 @@ export function ItemForm({ value, onChange }: ValueProps<GameItem>): ReactNode {
     </ItemFields>
   );
 }
+
+const styles = StyleSheet.create({ contents: { maxWidth: "100%" } });

@@ -1,5 +1,6 @@
 import type { DraftStep, LessonDraft } from "@tonada/core/contract/editor/lessonDraft";
-import { insertItems, replaceItem } from "@tonada/core/course/editing/listEdits";
+import { replaceStep } from "@tonada/core/course/editing/lessonDraft";
+import { insertItems } from "@tonada/core/course/editing/listEdits";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -55,7 +56,7 @@ function SelectedSection({ editor, selection }: LessonFormProps): ReactNode {
     >
       <StepForm
         value={step}
-        onChange={(newStep) => steps.onChange(replaceItem(steps.value, index, newStep))}
+        onChange={(newStep) => steps.onChange(replaceStep(steps.value, newStep))}
       />
       {step.kind === "game" && <RegenerateButton editor={editor} gameType={step.type} />}
     </Section>

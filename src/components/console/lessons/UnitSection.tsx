@@ -9,6 +9,7 @@ import { MAX_TITLE_LENGTH } from "@tonada/core/contract/editor/lessonDraft";
 import { findMoveTarget, type EditorUnit } from "@tonada/core/course/editing/units";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { callEndpoint } from "@/src/api/client";
 import { refreshEditorQueries } from "@/src/api/editor";
 import { getErrorMessage } from "@/src/api/errors";
@@ -31,7 +32,7 @@ function LessonTile({ lesson }: { lesson: EditorLesson }): ReactNode {
   const words = lesson.previewWords.flatMap((word) => [[word], "  "]);
   return (
     <GridButton onPress={() => openConsoleDetail("lessons", lesson.id)}>
-      <Column gap="tight" style={{ flexGrow: 1 }}>
+      <Column gap="tight" style={styles.texts}>
         <AppText variant="caption">
           {t("course.lessonNumber", { order: lesson.order, skill })}
         </AppText>
@@ -119,3 +120,5 @@ export function UnitSection({ unit, arrangeableUnits }: UnitSectionProps): React
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ texts: { flexGrow: 1 } });
