@@ -16,6 +16,7 @@ from recipe.examples import ExampleGenerator
 from recipe.losses import compute_losses, measure_accuracy
 from recipe.model import MODEL_SIZES, AcousticModel, ModelSize
 from recipe.muon import Muon
+from recipe.priors import reduce_class_priors
 from recipe.utterances import load_utterances, select_calibration_speakers
 
 PEAK_LEARNING_RATE = 3e-3
@@ -139,6 +140,7 @@ def main() -> None:
     trainer = Trainer(MODEL_SIZES[arguments.model_size], directory / "checkpoint.pt")
     trainer.train_model(loader, arguments.duration_sec)
     model = trainer.model.cpu().eval()
+    reduce_class_priors(model, training_set)
     weights = {name: tensor.half() for name, tensor in model.state_dict().items()}
     torch.save(weights, directory / "weights.pt")
     print("held-out accuracy:", measure_accuracy(model, held_out_set))
