@@ -22,7 +22,7 @@ function getChangedReading(token: Token, previous?: Token, next?: Token): string
     return "yi1";
   }
   if (isReduplication) return "yi5";
-  // The only neutral syllable that follows 一 is 个, a fourth tone at heart.
+  // The only neutral syllable that follows 一 is 个, whose underlying tone is 4.
   return nextTone >= 4 ? "yi2" : "yi4";
 }
 

@@ -10,7 +10,11 @@ export const levelIdSchema = z
   .max(5, LEVEL_ID_MESSAGE);
 
 /** For path and query parameters, which arrive as strings. */
-export const levelIdParamSchema = z.coerce.number<number>(LEVEL_ID_MESSAGE).pipe(levelIdSchema);
+export const levelIdParamSchema = z.coerce
+  .string<number>()
+  .min(1, LEVEL_ID_MESSAGE)
+  .transform(Number)
+  .pipe(levelIdSchema);
 
 export const levelSchema = z.object({
   id: levelIdSchema,

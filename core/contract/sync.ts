@@ -89,7 +89,7 @@ export const syncEndpoint = defineEndpoint({
   body: z.object({
     /** Each item is checked against `factSchema` separately, so that a bad one fails alone. */
     items: z
-      .array(z.looseObject({ id: z.string().max(100) }))
+      .array(z.looseObject({ id: z.string().max(100).catch("") }))
       .max(MAX_SYNC_ITEMS, `Se pueden enviar hasta ${MAX_SYNC_ITEMS} elementos a la vez.`),
     since: z.int32().nonnegative().optional(),
     /** The account that recorded `items`. The batch gets 409 when the token is another's. */

@@ -94,6 +94,7 @@ export const updateAccountEndpoint = defineEndpoint({
 export const deleteAccountEndpoint = defineEndpoint({
   method: "DELETE",
   path: "/me",
-  summary: "Delete the account with all its rows and files",
+  summary: "Delete the account with all its rows and files, and return it as it was",
   access: "learner",
+  response: accountSchema,
 });

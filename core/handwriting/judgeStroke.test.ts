@@ -5,7 +5,7 @@ import type { Point } from "../contract/character";
 import { judgeStroke, type StrokeFault } from "./judgeStroke";
 import { GRID_SIZE, slicePolyline, type Polyline } from "./polyline";
 
-function translate(stroke: Polyline, offsetX: number, offsetY: number): Point[] {
+function translateStroke(stroke: Polyline, offsetX: number, offsetY: number): Point[] {
   return stroke.map(([x, y]) => [x + offsetX, y + offsetY]);
 }
 
@@ -57,7 +57,7 @@ describe.each([
 
   it("passes the first inner bar of 月 drawn a little low", async () => {
     const medians = await readMedians("月");
-    const strokes = medians.with(2, translate(medians[2], 0, 80));
+    const strokes = medians.with(2, translateStroke(medians[2], 0, 80));
     expect(listFaults(strokes, medians, fromMemory)).toEqual([null, null, null, null]);
   });
 
@@ -71,7 +71,11 @@ describe.each([
       distort: (stroke) => [...stroke, ...stroke.toReversed(), ...stroke],
       fault: "length",
     },
-    { name: "a distant stroke", distort: (stroke) => translate(stroke, 0, 300), fault: "position" },
+    {
+      name: "a distant stroke",
+      distort: (stroke) => translateStroke(stroke, 0, 300),
+      fault: "position",
+    },
   ])("names the $fault for $name", async ({ distort, fault }) => {
     const medians = await readMedians("一");
     expect(listFaults(medians.map(distort), medians, fromMemory)).toEqual([fault]);
@@ -88,7 +92,7 @@ it.each([
   { distanceRatio: 0.121, fault: "position" },
 ])("gives fault $fault for a trace $distanceRatio of the grid away", async (row) => {
   const medians = await readMedians("一");
-  const drawn = translate(medians[0], 0, row.distanceRatio * GRID_SIZE);
+  const drawn = translateStroke(medians[0], 0, row.distanceRatio * GRID_SIZE);
   expect(listFaults([drawn], medians)).toEqual([row.fault]);
 });
 
@@ -98,7 +102,10 @@ describe("from memory, a stroke 26% of the grid from its model", () => {
     { earlierOffsetX: 5, fault: "position" },
   ])("has fault $fault after a stroke shifted by $earlierOffsetX", async (row) => {
     const medians = await readMedians("十");
-    const strokes = [translate(medians[0], row.earlierOffsetX, 0), translate(medians[1], 266, 0)];
+    const strokes = [
+      translateStroke(medians[0], row.earlierOffsetX, 0),
+      translateStroke(medians[1], 266, 0),
+    ];
     expect(listFaults(strokes, medians, true)).toEqual([null, row.fault]);
   });
 });

@@ -8,8 +8,8 @@ export type LessonStatus = "locked" | "available" | LessonProgress["status"];
 type ProgressState = Pick<LearnerState, "progress">;
 
 /**
- * The status of each of one level's `lessons`, by index. Payment is a separate check. Everything
- * up to the lesson after the last done one is open, so an inserted lesson locks nobody out.
+ * The status of each of one level's `lessons`, by index. Payment is a separate check. The lesson after
+ * any done one is open, so an inserted or moved lesson locks nobody out.
  */
 export function listLessonStatuses(
   lessons: readonly Pick<LessonSummary, "id">[],
@@ -17,23 +17,19 @@ export function listLessonStatuses(
 ): LessonStatus[] {
   const statusByLessonId = new Map(progress.map((entry) => [entry.lessonId, entry.status]));
   const statuses = lessons.map((lesson) => statusByLessonId.get(lesson.id));
-  const lastOpenIndex = statuses.lastIndexOf("done") + 1;
-  return statuses.map(
-    (status, index) => status ?? (index <= lastOpenIndex ? "available" : "locked"),
-  );
+  return statuses.map((status, index) => {
+    const isOpen = index === 0 || statuses[index - 1] === "done";
+    return status ?? (isOpen ? "available" : "locked");
+  });
 }
 
-/** The lesson after the last done one, else the first one not done. Null when all are done. */
+/** The first lesson that is not done. Null when all are done. */
 export function findNextLesson<Lesson extends Pick<LessonSummary, "id">>(
   lessons: readonly Lesson[],
   state: ProgressState,
 ): Lesson | null {
   const statuses = listLessonStatuses(lessons, state);
-  return (
-    lessons[statuses.lastIndexOf("done") + 1] ??
-    lessons.find((_, index) => statuses[index] !== "done") ??
-    null
-  );
+  return lessons.find((_, index) => statuses[index] !== "done") ?? null;
 }
 
 export function countDoneLessons({ progress }: ProgressState, levelId: number): number {

@@ -24,7 +24,7 @@ const sourceColumns = {
   sourceKey: text(),
   /** A hash of what the loader last stored. Null when the course files do not have the row. */
   sourceHash: text(),
-  /** Set by any change that an editor publishes. From then on the loader leaves the row alone. */
+  /** Set by any change that an editor publishes. From then on the loader skips the row. */
   editedAt: timestamp({ withTimezone: true }),
 };
 

@@ -1,4 +1,8 @@
-import { verifyDiplomaEndpoint, type Diploma } from "@tonada/core/contract/diploma";
+import {
+  diplomaNameSchema,
+  verifyDiplomaEndpoint,
+  type Diploma,
+} from "@tonada/core/contract/diploma";
 import {
   listUnmetRequirements,
   type DiplomaRequirement,
@@ -10,6 +14,7 @@ import type { Queryable } from "../database/database";
 import { getFirstRow } from "../database/queries";
 import { getLevelRecord, type LevelRecord } from "../exams/levelRecord";
 import { ApiError } from "../http/ApiError";
+import { parseInput } from "../http/parseInput";
 import { getPrivateFileUrl } from "../media/MediaStore";
 import { lockUser } from "../users/lockUser";
 import { createSerial, type DiplomaFacts } from "./diplomaFacts";
@@ -97,10 +102,10 @@ export async function issueDiploma(
 
     const facts: DiplomaFacts = {
       ...getEarnedScores(record),
+      ...parseInput(diplomaNameSchema, { fullName }),
       serial: createSerial(),
       userId,
       levelId,
-      fullName,
       issuedAt: context.clock.now(),
       timeZone,
     };

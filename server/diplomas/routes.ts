@@ -1,5 +1,4 @@
 import {
-  diplomaNameSchema,
   issueDiplomaEndpoint,
   listDiplomasEndpoint,
   renameDiplomaEndpoint,
@@ -7,7 +6,6 @@ import {
 } from "@tonada/core/contract/diploma";
 import { secondsInHour } from "date-fns/constants";
 import type { FastifyInstance, FastifyRequest } from "fastify";
-import { parseInput } from "../http/parseInput";
 import { registerEndpoint } from "../http/registerEndpoint";
 import type { RateLimit } from "../rateLimits/rateLimit";
 import {
@@ -17,9 +15,14 @@ import {
   renameDiploma,
   serializeDiploma,
 } from "./diplomas";
+import { findMissingGlyph } from "./pdf/fonts";
 import { renderVerificationPage } from "./verificationPage";
 
 const RENDER_LIMIT: RateLimit = { name: "diploma", maxCount: 60, windowSec: secondsInHour };
+
+function removeUnprintableCharacters(name: string): string {
+  return [...name].filter((character) => findMissingGlyph(character) === undefined).join("");
+}
 
 export function registerDiplomaRoutes(app: FastifyInstance): void {
   const { context } = app;
@@ -35,9 +38,7 @@ export function registerDiplomaRoutes(app: FastifyInstance): void {
     app,
     issueDiplomaEndpoint,
     async ({ user, body, request }) => {
-      const { fullName } = parseInput(diplomaNameSchema, {
-        fullName: body.fullName ?? user.displayName,
-      });
+      const fullName = body.fullName ?? removeUnprintableCharacters(user.displayName ?? "");
       const diplomaRequest = { userId: user.id, fullName, publicUrl: getPublicUrl(request) };
       return serializeDiploma(await issueDiploma(context, body.levelId, diplomaRequest));
     },

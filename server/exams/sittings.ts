@@ -1,6 +1,7 @@
 import type { ExamAnswers } from "@tonada/core/contract/exam";
 import { gradeExam, isPassingScore, listAcceptedHanzi } from "@tonada/core/exams/gradeExam";
 import { addSeconds } from "date-fns/addSeconds";
+import { min } from "date-fns/min";
 import { and, eq, isNull, sql } from "drizzle-orm";
 import type { ServerContext } from "../context";
 import { findCharacters } from "../course/characters";
@@ -18,7 +19,7 @@ function isOverdue({ endsAt }: ExamSittingRow, now: Date): boolean {
   return now > addSeconds(endsAt, LATENCY_ALLOWANCE_SEC);
 }
 
-/** Grades the saved answers, once. The first pass of a level pays its XP. */
+/** Grades the saved answers, once. The first pass of a level awards its XP. */
 export function gradeSitting(
   { database, clock }: ServerContext,
   { id, userId }: ExamSittingRow,
@@ -38,7 +39,15 @@ export function gradeSitting(
     const grade = gradeExam(tasks, answers, characters);
     await transaction.update(examSittings).set({ grade }).where(eq(examSittings.id, id));
     if (isPassingScore(grade.score)) {
-      await awardXp(transaction, userId, { source: "exam", key: String(levelId) }, clock.now());
+      // An abandoned sitting is graded only when it is next read, which can be days later.
+      const earnedAt = min([clock.now(), sitting.endsAt]);
+      await awardXp(
+        transaction,
+        userId,
+        { source: "exam", key: String(levelId) },
+        clock.now(),
+        earnedAt,
+      );
     }
     return { ...sitting, grade };
   });

@@ -10,7 +10,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { users } from "../users/tables";
 
-/** Changed only through `rankingEntries.ts`, which keeps `rankingBuckets` in step. */
+/** Changed only through `rankingEntries.ts`, which keeps `rankingBuckets` synchronized. */
 export const rankingEntries = pgTable(
   "ranking_entries",
   {

@@ -1,4 +1,4 @@
-import { getTableName } from "drizzle-orm";
+import { getTableName, like } from "drizzle-orm";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import type { ServerContext } from "../context";
 import { hashWithSecret } from "../hashing";
@@ -62,4 +62,11 @@ export async function refundRateLimit(
   subject: string,
 ): Promise<void> {
   await createLimiter(context, limit).reward(hashSubject(context, subject));
+}
+
+/** Deletes the counters of `subject` for every limit. */
+export async function deleteRateLimits(context: ServerContext, subject: string): Promise<void> {
+  await context.database
+    .delete(rateLimits)
+    .where(like(rateLimits.key, `%:${hashSubject(context, subject)}`));
 }

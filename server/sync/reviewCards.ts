@@ -44,7 +44,7 @@ export function addReviewCard(update: LearnerUpdate, wordId: string, added: Zone
   keepEarliestTime(update.addedWords, wordId, new Date(createCard(wordId, added).dueAt));
 }
 
-/** A late fact can change which ratings found the card due, so the XP of each one is settled again. */
+/** A late fact can change which ratings found the card due, so the XP of each one is recalculated. */
 function replayWordFacts(
   update: LearnerUpdate,
   newCard: ReviewCard,

@@ -62,7 +62,7 @@ export const xpEvents = pgTable(
   "xp_events",
   {
     ...ownerColumns,
-    /** Derived from what is paid for, so that it is paid once. */
+    /** Derived from the XpReason, so that its XP is awarded once. */
     id: uuid().notNull(),
     amount: integer().notNull(),
     source: text().$type<XpSource>().notNull(),

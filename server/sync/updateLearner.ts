@@ -47,7 +47,7 @@ export async function updateLearner<Result>(
 }
 
 /**
- * Pays for something that happened on the server, once per `reason`: for an exam,
+ * Awards XP for something that happened on the server, once per `reason`: for an exam,
  * `{ source: "exam", key: String(levelId) }`. `database` may be a transaction.
  */
 export function awardXp(
@@ -55,10 +55,11 @@ export function awardXp(
   userId: string,
   reason: XpReason,
   now: Date,
+  earnedAt = now,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     const learner = await lockLearner(transaction, userId);
-    const instant = { at: now.toISOString(), timeZone: learner.user.timeZone };
+    const instant = { at: earnedAt.toISOString(), timeZone: learner.user.timeZone };
     await updateLearner(learner, now, (update) => addXpEvent(update, reason, instant));
   });
 }

@@ -9,7 +9,7 @@ import { equalsAny, splitIntoBatches } from "../database/queries";
 import type { LearnerUpdate } from "./LearnerUpdate";
 import { xpEvents, type XpEventRow } from "./tables";
 
-/** What is paid for. A learner is paid once per `source` and `key`. */
+/** XP is awarded once per `source` and `key`. */
 export interface XpReason {
   source: XpSource;
   key: string;
@@ -25,7 +25,7 @@ function getEventId({ user }: LearnerUpdate, { source, key }: XpReason): string 
   return createNameBasedId(`${source}/${key}`, user.id);
 }
 
-/** Of several events for one `reason` the earliest stands, whichever arrives first. */
+/** Of several events for one `reason` the earliest is kept, whichever arrives first. */
 export function addXpEvent(
   update: LearnerUpdate,
   reason: XpReason,

@@ -6,12 +6,14 @@ import { eq, sql } from "drizzle-orm";
 import { signInCodes } from "../auth/tables";
 import type { ServerContext } from "../context";
 import { getEntitlement } from "../entitlements/entitlements";
+import { entitlementPeriods } from "../entitlements/tables";
 import {
   listRankingEntries,
   moveToCountryBoards,
   updateRankingBuckets,
 } from "../leaderboards/rankingEntries";
 import { refreshSubscriptions } from "../purchases/refreshSubscriptions";
+import { deleteRateLimits } from "../rateLimits/rateLimit";
 import { lockUser } from "./lockUser";
 import { users, type UserRow } from "./tables";
 
@@ -67,16 +69,20 @@ export async function updateUser(
 }
 
 /** Other tables cascade from `users`. If the files cannot be removed, the account stays. */
-export async function deleteAccount(
-  { database, mediaStore }: ServerContext,
-  user: UserRow,
-): Promise<void> {
+export async function deleteAccount(context: ServerContext, user: UserRow): Promise<void> {
+  const { database, mediaStore } = context;
   await database.transaction(async (transaction) => {
     await lockUser(transaction, user.id);
     const rankingEntries = await listRankingEntries(transaction, user.id);
     await transaction.delete(users).where(eq(users.id, user.id));
     await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
+    // A grant of Premium names the editor who made it.
+    await transaction
+      .update(entitlementPeriods)
+      .set({ sourceId: null })
+      .where(eq(entitlementPeriods.sourceId, user.id));
     await mediaStore.removePrivateDirectory(user.id);
     await updateRankingBuckets(transaction, rankingEntries);
   });
+  await Promise.all([user.id, user.email].map((subject) => deleteRateLimits(context, subject)));
 }

@@ -15,5 +15,9 @@ export function registerUserRoutes(app: FastifyInstance): void {
     return getAccount(context, { ...user, ...body });
   });
 
-  registerEndpoint(app, deleteAccountEndpoint, ({ context, user }) => deleteAccount(context, user));
+  registerEndpoint(app, deleteAccountEndpoint, async ({ context, user }) => {
+    const account = await getAccount(context, user);
+    await deleteAccount(context, user);
+    return account;
+  });
 }

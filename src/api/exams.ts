@@ -55,8 +55,13 @@ export async function startSitting(levelId: number): Promise<string> {
   return sitting.id;
 }
 
-export function saveExamAnswers(id: string, answers: ExamAnswers): Promise<void> {
-  return callEndpoint(saveExamAnswersEndpoint, { params: { id }, body: { answers } });
+/** Also updates the cached sitting, so that a restart without a network shows these answers. */
+export async function saveExamAnswers(id: string, answers: ExamAnswers): Promise<void> {
+  await callEndpoint(saveExamAnswersEndpoint, { params: { id }, body: { answers } });
+  const { queryKey } = getSittingQuery(id);
+  const sitting = queryClient.getQueryData<TimedSitting>(queryKey);
+  if (sitting)
+    await storeQueryData(queryKey, { ...sitting, answers: { ...sitting.answers, ...answers } });
 }
 
 export async function finishSitting(id: string, answers: ExamAnswers): Promise<void> {

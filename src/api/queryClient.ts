@@ -1,17 +1,18 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import { QueryClient } from "@tanstack/react-query";
-import Constants from "expo-constants";
 import { createDocumentStore } from "@/src/storage/createDocumentStore";
 import { getErrorStatus } from "./errors";
 
 const STALE_TIME_MS = 60_000;
+/** Change it only when a stored reply no longer fits the contract: the next start needs a network. */
+const CACHE_SCHEMA_VERSION = "1";
 
 const cacheStore = createDocumentStore("query-cache");
 
 // Each query is stored by itself and read back on first use, so start-up reads only what it shows.
 const persister = experimental_createQueryPersister({
   storage: cacheStore,
-  buster: Constants.expoConfig?.version,
+  buster: CACHE_SCHEMA_VERSION,
   maxAge: Infinity,
   refetchOnRestore: "always",
 });

@@ -1,7 +1,8 @@
 import type { ExamAnswers } from "@tonada/core/contract/exam";
 import { createDocumentStore } from "@/src/storage/createDocumentStore";
+import { readJsonDocument } from "@/src/storage/readJsonDocument";
 
-/** What the learner did in a sitting on this device, whether or not the server has it yet. */
+/** A sitting on this device. Only the answers that the server lacks are stored. */
 export interface ExamDraft {
   /** The question on screen. One past the last is the answer sheet. */
   questionIndex: number;
@@ -11,8 +12,8 @@ export interface ExamDraft {
 const draftStore = createDocumentStore("exam-drafts");
 
 export async function loadExamDraft(sittingId: string): Promise<ExamDraft> {
-  const storedJson = await draftStore.getItem(sittingId);
-  return storedJson ? (JSON.parse(storedJson) as ExamDraft) : { questionIndex: 0, answers: {} };
+  const storedDraft = await readJsonDocument<ExamDraft>(draftStore, sittingId);
+  return storedDraft ?? { questionIndex: 0, answers: {} };
 }
 
 export function saveExamDraft(sittingId: string, draft: ExamDraft): Promise<void> {
@@ -21,4 +22,8 @@ export function saveExamDraft(sittingId: string, draft: ExamDraft): Promise<void
 
 export function removeExamDraft(sittingId: string): Promise<void> {
   return draftStore.removeItem(sittingId);
+}
+
+export function removeAllExamDrafts(): Promise<void> {
+  return draftStore.clear();
 }

@@ -1,15 +1,27 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ExamAnswers } from "@tonada/core/contract/exam";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { isTemporaryError } from "@/src/api/errors";
 import { getSittingQuery, saveExamAnswers } from "@/src/api/exams";
 import { queryClient } from "@/src/api/queryClient";
 
 const RETRY_DELAY_MS = 2000;
 
-/** Sends each change of `answers`, and retries until the server answers. True while it is retrying. */
-export function useAnswerUpload(sittingId: string, answers: ExamAnswers): boolean {
+interface AnswerUpload {
+  unsentAnswers: ExamAnswers;
+  isRetrying: boolean;
+}
+
+/** Sends each change of `answers`, and retries until the server answers. */
+export function useAnswerUpload(sittingId: string, answers: ExamAnswers): AnswerUpload {
   const [uploadedAnswers, setUploadedAnswers] = useState<ExamAnswers>({});
+  const unsentAnswers = useMemo(
+    () =>
+      Object.fromEntries(
+        Object.entries(answers).filter(([index, answer]) => answer !== uploadedAnswers[index]),
+      ),
+    [answers, uploadedAnswers],
+  );
   const { mutate, isPending, isError, failureCount } = useMutation({
     mutationFn: (changes: ExamAnswers) => saveExamAnswers(sittingId, changes),
     // Retries outlive the screen. The scope keeps one from overwriting a newer answer.
@@ -24,11 +36,8 @@ export function useAnswerUpload(sittingId: string, answers: ExamAnswers): boolea
 
   useEffect(() => {
     if (isPending || isError) return;
-    const changes = Object.entries(answers).filter(
-      ([index, answer]) => answer !== uploadedAnswers[index],
-    );
-    if (changes.length > 0) mutate(Object.fromEntries(changes));
-  }, [answers, uploadedAnswers, isPending, isError, mutate]);
+    if (Object.keys(unsentAnswers).length > 0) mutate(unsentAnswers);
+  }, [unsentAnswers, isPending, isError, mutate]);
 
-  return failureCount > 0;
+  return { unsentAnswers, isRetrying: failureCount > 0 };
 }

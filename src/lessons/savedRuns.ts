@@ -4,6 +4,7 @@ import { createLessonRun, listRunTasks, type LessonRun } from "@tonada/core/rule
 import { v4 as createUuid } from "uuid";
 import { createDocumentStore } from "@/src/storage/createDocumentStore";
 import { recordFact } from "@/src/sync/recordFact";
+import { readJsonDocument } from "@/src/storage/readJsonDocument";
 
 const runStore = createDocumentStore("lesson-runs");
 
@@ -17,8 +18,7 @@ export async function loadLessonRun(
   lessonId: string,
   lessonVersion: number,
 ): Promise<LessonRun> {
-  const storedJson = await runStore.getItem(getRunKey(userId, lessonId));
-  const storedRun = storedJson ? (JSON.parse(storedJson) as LessonRun) : null;
+  const storedRun = await readJsonDocument<LessonRun>(runStore, getRunKey(userId, lessonId));
   return storedRun?.lessonVersion === lessonVersion
     ? storedRun
     : createLessonRun(createUuid(), lessonVersion);

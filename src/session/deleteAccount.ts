@@ -4,6 +4,7 @@ import { clearTokens } from "@/src/api/tokens";
 import { removeAllDownloads } from "@/src/downloads/downloads";
 import { removeLessonRuns } from "@/src/lessons/savedRuns";
 import { createAccountStore } from "@/src/sync/syncSession";
+import { removeAllExamDrafts } from "@/src/exams/examDrafts";
 
 /** Deletes the account on the server, and then what this device keeps of it. */
 export async function deleteAccount(userId: string): Promise<void> {
@@ -13,5 +14,6 @@ export async function deleteAccount(userId: string): Promise<void> {
     createAccountStore(userId).clear(),
     removeLessonRuns(userId),
     removeAllDownloads(),
+    removeAllExamDrafts(),
   ]);
 }

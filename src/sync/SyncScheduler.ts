@@ -1,4 +1,4 @@
-/** Facts recorded within this time travel in one request. */
+/** Facts recorded within this time are batched into one request. */
 const BATCHING_DELAY_MS = 400;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
@@ -11,7 +11,7 @@ export class SyncScheduler {
 
   constructor(private readonly sync: () => Promise<void>) {}
 
-  /** Does not shorten a backoff that is under way. */
+  /** Does not shorten a pending backoff. */
   requestSync(): void {
     if (this.timeout === null) this.scheduleSync(BATCHING_DELAY_MS);
   }

@@ -2,6 +2,7 @@ import { learnerStateSchema, type LearnerState } from "@tonada/core/contract/syn
 import type { PendingFact } from "@tonada/core/rules/pendingFacts";
 import { z } from "zod";
 import type { DocumentStore } from "@/src/storage/DocumentStore";
+import { readJsonDocument } from "@/src/storage/readJsonDocument";
 
 // Each fact is a document of its own, so that no stored value grows with the queue.
 const FACT_KEY_PREFIX = "fact-";
@@ -42,15 +43,16 @@ export async function storeCheckpoint(
 
 export async function loadSyncData(store: DocumentStore): Promise<StoredSyncData> {
   // A checkpoint in an older app version's shape is dropped; the next sync replaces it.
-  const checkpointJson = (await store.getItem(CHECKPOINT_KEY)) ?? "null";
-  const checkpoint = checkpointSchema.safeParse(JSON.parse(checkpointJson)).data;
+  const checkpoint = checkpointSchema.safeParse(await readJsonDocument(store, CHECKPOINT_KEY)).data;
   await removePendingFacts(store, checkpoint?.acknowledgedIds ?? []);
 
   // Fact ids are UUIDv7, so the keys sort by time.
   const factKeys = (await store.listKeys()).filter((key) => key.startsWith(FACT_KEY_PREFIX)).sort();
-  const documents = await Promise.all(factKeys.map((key) => store.getItem(key)));
+  const documents = await Promise.all(
+    factKeys.map((key) => readJsonDocument<PendingFact>(store, key)),
+  );
   return {
     serverState: checkpoint?.state ?? null,
-    pendingFacts: documents.flatMap((json) => (json ? [JSON.parse(json) as PendingFact] : [])),
+    pendingFacts: documents.filter((document) => document !== null),
   };
 }

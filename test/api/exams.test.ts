@@ -205,7 +205,7 @@ describe("grading", () => {
     expect((await exam.finishSitting(await buildCorrectAnswers(exam.tasks))).score).toBe(0);
   });
 
-  it("pays 100 XP for the first pass only", async () => {
+  it("awards 100 XP for the first pass only", async () => {
     const learner = await createLearner(server);
     const xpTotals: number[] = [];
     for (const correctCount of [27, 28, 40]) {

@@ -18,14 +18,14 @@ beforeEach(async () => {
 });
 
 describe("answers", () => {
-  it("pays 10 XP for a right answer and none for a wrong one", async () => {
+  it("awards 10 XP for a right answer and none for a wrong one", async () => {
     const answers = [true, true, false].map((isCorrect) =>
       buildFact(buildAnswer(lesson, { isCorrect })),
     );
     expect((await syncFacts(learner, answers)).state.xp).toBe(20);
   });
 
-  it("pays an item once in a run", async () => {
+  it("awards XP for an item once in a run", async () => {
     const answer = buildAnswer(lesson);
     await syncFacts(learner, [buildFact(answer)]);
     expect((await syncFacts(learner, [buildFact(answer)])).state.xp).toBe(10);
@@ -47,6 +47,21 @@ describe("answers", () => {
     const { results } = await syncFacts(learner, answers);
     expect(results.map(({ status }) => status)).toEqual([200, 403]);
   });
+
+  it("accepts a fact that a slow clock dated just before Premium started", async () => {
+    const [startsAt, endsAt] = [new Date("2026-03-01T12:00Z"), new Date("2026-03-10")];
+    await grantPremium(server.database, { userId: learner.id, startsAt, endsAt });
+    const answer = buildFact(buildAnswer(paidLesson), "2026-03-01T11:55Z");
+    expect((await syncFacts(learner, [answer])).results).toMatchObject([{ status: 200 }]);
+  });
+
+  it("refuses an item without an id and applies the rest", async () => {
+    const { results } = await syncFacts(learner, [
+      { type: "wordAdded" },
+      buildFact(buildAnswer(lesson)),
+    ]);
+    expect(results.map(({ status }) => status)).toEqual([400, 200]);
+  });
 });
 
 describe("finished lessons", () => {
@@ -64,7 +79,7 @@ describe("finished lessons", () => {
     expect(state).toMatchObject({ xp: 0, cards: [], progress: [{ status: "in_progress" }] });
   });
 
-  it("pays a lesson's 20 XP once", async () => {
+  it("awards a lesson's 20 XP once", async () => {
     await syncFacts(learner, [buildFact(buildFinishedRun(lesson))]);
     expect((await syncFacts(learner, [buildFact(buildFinishedRun(lesson))])).state.xp).toBe(20);
   });
@@ -174,7 +189,7 @@ describe("batches", () => {
 });
 
 describe("awardXp", () => {
-  it("pays an exam once, also for two passes at the same time", async () => {
+  it("awards XP for an exam once, also for two passes at the same time", async () => {
     const awardExam = () =>
       awardXp(server.database, learner.id, { source: "exam", key: "1" }, server.clock.now());
     await Promise.all([awardExam(), awardExam()]);

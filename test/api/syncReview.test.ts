@@ -18,7 +18,7 @@ function buildRating(rating: Rating, at = "2026-03-11T08:00:00-06:00"): Fact {
   return buildFact({ type: "cardRated", wordId, rating }, at);
 }
 
-it("pays 2 XP for a due card, also of a paid level", async () => {
+it("awards 2 XP for a due card, also of a paid level", async () => {
   const { state } = await syncFacts(learner, [wordAdded, buildRating("good")]);
   expect(state).toMatchObject({
     xp: 2,

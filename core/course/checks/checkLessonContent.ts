@@ -63,8 +63,8 @@ function findOrderProblem(item: OrderItem): string | null {
 
   const appearances = item.tiles.map((tile) => getAppearance(tile, "simplified"));
   const acceptsSwaps = appearances.every((appearance, index) => {
-    const twinIndex = appearances.indexOf(appearance);
-    const swaps = { [index]: twinIndex, [twinIndex]: index };
+    const duplicateIndex = appearances.indexOf(appearance);
+    const swaps = { [index]: duplicateIndex, [duplicateIndex]: index };
     const swappedOrder = modelOrder.map((tileIndex) => swaps[tileIndex] ?? tileIndex);
     return isAnswerCorrect(item, swappedOrder);
   });

@@ -50,8 +50,8 @@ function listTopicKeys({ lesson, unit }: LessonPosition): string[] {
 /** A block's role does not depend on its position, so inserting a block changes no other id. */
 function getBlockRole(block: SourceNode, blocks: readonly SourceNode[]): string {
   const getName = (node: SourceNode): string => `${node.keyword}/${getColumn(node)}`;
-  const namesakes = blocks.filter((other) => getName(other) === getName(block));
-  return `${getName(block)}/${namesakes.indexOf(block)}`;
+  const sameNameBlocks = blocks.filter((other) => getName(other) === getName(block));
+  return `${getName(block)}/${sameNameBlocks.indexOf(block)}`;
 }
 
 /** The steps that close a lesson: one of `sentences` to say, and the six games. */

@@ -20,7 +20,7 @@ export async function loadLessonVocabulary(
   const words = await listPublishedWords(database);
   const wordsById = new Map(words.map((word) => [word.id, word]));
   const { levelId, unitNumber, position } = lessons;
-  const teachings = await database
+  const taughtWordRows = await database
     .selectDistinct({ wordId: sentenceWords.wordId, levelId, unitNumber, position })
     .from(sentenceWords)
     .innerJoin(lessons, eq(lessons.id, sentenceWords.lessonId))
@@ -34,7 +34,7 @@ export async function loadLessonVocabulary(
     );
 
   const listWordsTaughtUpTo = (sortKey: "position" | "unitNumber"): PublishedWord[] =>
-    teachings
+    taughtWordRows
       .filter(
         (teaching) => teaching.levelId < lesson.levelId || teaching[sortKey] <= lesson[sortKey],
       )

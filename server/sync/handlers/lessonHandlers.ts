@@ -1,6 +1,7 @@
 import type { FactOfType } from "@tonada/core/contract/fact";
 import { createLessonProgress, gradeRun } from "@tonada/core/rules/lessonProgress";
 import { gradeFact, type GradableLesson } from "@tonada/core/rules/pendingFacts";
+import { addMinutes } from "date-fns/addMinutes";
 import { and, eq } from "drizzle-orm";
 import { lessons, lessonVersions } from "../../course/tables";
 import { hadLevelAccessAt } from "../../entitlements/entitlements";
@@ -11,6 +12,9 @@ import { addLessonProgress } from "../lessonProgress";
 import { addReviewCard } from "../reviewCards";
 import { addXpEvent } from "../xpEvents";
 import { verifySpeechResults } from "./verifySpeechResults";
+
+/** A slow phone clock dates study done just after a purchase to before it. */
+const CLOCK_SKEW_MINUTES = 15;
 
 type LessonFact = Pick<FactOfType<"gameAnswered">, "lessonId" | "lessonVersion" | "at">;
 
@@ -41,8 +45,9 @@ export async function getFactLesson(
   const lesson = update.lessonCache.get(cacheKey) ?? (await readLessonVersion(update, fact));
   update.lessonCache.set(cacheKey, lesson);
   const { transaction, user } = update;
-  if (await hadLevelAccessAt(transaction, user.id, lesson.levelId, new Date(fact.at)))
-    return lesson;
+  for (const instant of [new Date(fact.at), addMinutes(fact.at, CLOCK_SKEW_MINUTES)]) {
+    if (await hadLevelAccessAt(transaction, user.id, lesson.levelId, instant)) return lesson;
+  }
   throw new ApiError(403, "premium_required", "No tenías Premium cuando estudiaste esta lección.");
 }
 

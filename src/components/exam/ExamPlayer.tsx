@@ -27,19 +27,21 @@ export function ExamPlayer({ sitting, initialDraft }: ExamPlayerProps): ReactNod
   const { t } = useTranslation();
   const { id, questions, deadlineMs } = sitting;
   const [draft, setDraft] = useState(initialDraft);
-  const isUploadFailing = useAnswerUpload(id, draft.answers);
+  const { unsentAnswers, isRetrying } = useAnswerUpload(id, draft.answers);
   const isPastDeadline = useIsPastDeadline(deadlineMs);
   const {
     mutate: submitExam,
     isPending,
     error,
   } = useMutation({
-    mutationFn: () => finishSitting(id, draft.answers),
+    mutationFn: () => finishSitting(id, unsentAnswers),
   });
 
   useEffect(() => {
-    saveExamDraft(id, draft).catch((cause: unknown) => console.warn("Exam draft not saved", cause));
-  }, [id, draft]);
+    saveExamDraft(id, { ...draft, answers: unsentAnswers }).catch((cause: unknown) =>
+      console.warn("Exam draft not saved", cause),
+    );
+  }, [id, draft, unsentAnswers]);
 
   useEffect(() => {
     if (isPastDeadline) submitExam();
@@ -75,7 +77,7 @@ export function ExamPlayer({ sitting, initialDraft }: ExamPlayerProps): ReactNod
           accessibilityLabel={t("exam.progress")}
         />
       </TopBar>
-      <ErrorText message={isUploadFailing ? t("exam.offline") : null} />
+      <ErrorText message={isRetrying ? t("exam.offline") : null} />
     </>
   );
   const submitFooter = (

@@ -22,7 +22,7 @@ import { useLessonBundle } from "./LessonBundleContext";
 
 interface LessonSummaryProps {
   run: LessonRun;
-  /** A lesson's own XP is paid only the first time that it is passed. */
+  /** A lesson's own XP is awarded only the first time that it is passed. */
   wasDoneBefore: boolean;
   onRepeat: () => void;
 }

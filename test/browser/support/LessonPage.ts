@@ -11,7 +11,7 @@ type Headers = Record<string, string>;
 /** Plays a lesson of the real course as a learner would, in the simplified script. */
 export class LessonPage {
   readonly tasks: RunTask[];
-  /** The task on screen. The `complete…` methods keep it in step with the app. */
+  /** The task on screen. The `complete…` methods keep it synchronized with the app. */
   taskIndex = 0;
 
   private constructor(
