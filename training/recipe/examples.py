@@ -1,10 +1,12 @@
 """Draws training examples: lone syllables, words and sentences, at native and learner tempos."""
 
 from collections import Counter, defaultdict
+from dataclasses import replace
 
 import numpy as np
 from numpy.random import Generator
 
+from recipe.audio import HOP_LENGTH, INT16_SCALE
 from recipe.segments import (
     Segment,
     Span,
@@ -21,6 +23,7 @@ from recipe.utterances import Utterance
 
 # Sets with these prefixes hold careful speech in citation form. The rest hold read sentences.
 CITATION_SET_PREFIXES = ("words", "syllables")
+SPEECH_MARGIN_FRAMES = 20
 
 
 def is_citation_form(utterance: Utterance) -> bool:
@@ -66,11 +69,6 @@ def draw_span(random: Generator, utterance: Utterance, index: int, syllable_coun
     return Span(utterance, first, end, margin_frames)
 
 
-def draw_silence(random: Generator) -> Segment:
-    """Return an example that will hold only the noise of the simulated channel."""
-    return create_silence(int(draw_log_uniform(random, 30, 400)))
-
-
 class ExampleGenerator:
     def __init__(self, utterances: list[Utterance]) -> None:
         self.citation_sampler = SyllableSampler(list(filter(is_citation_form, utterances)))
@@ -82,13 +80,25 @@ class ExampleGenerator:
             self.utterances_by_speaker[utterance.clip.speaker].append(utterance)
 
     def draw_example(self, random: Generator) -> Segment:
-        kinds = [self.draw_lone_syllable, self.draw_word, self.draw_sentence, draw_silence]
-        return kinds[int(random.choice(len(kinds), p=[0.6, 0.23, 0.16, 0.01]))](random)
+        kinds = [self.draw_lone_syllable, self.draw_word, self.draw_sentence, self.draw_background]
+        return kinds[int(random.choice(len(kinds), p=[0.58, 0.22, 0.16, 0.04]))](random)
 
     def draw_source(self, random: Generator, citation_share: float) -> tuple[Utterance, int]:
         if random.random() < citation_share:
             return self.citation_sampler.draw_syllable(random)
         return self.sentence_sampler.draw_syllable(random)
+
+    def draw_background(self, random: Generator) -> Segment:
+        """Return no speech: only channel noise, or the breaths and clicks around a sentence."""
+        utterance, _ = self.sentence_sampler.draw_syllable(random)
+        frames = utterance.clip.samples.reshape(-1, HOP_LENGTH)
+        before = frames[: max(0, utterance.boundaries[0, 0] - SPEECH_MARGIN_FRAMES)]
+        after = frames[utterance.boundaries[-1, 2] + SPEECH_MARGIN_FRAMES :]
+        background = np.concatenate([before, after])
+        if len(background) == 0 or random.random() < 0.25:
+            return create_silence(int(draw_log_uniform(random, 30, 400)))
+        samples = background.ravel().astype(np.float32) / INT16_SCALE
+        return replace(create_silence(len(background)), samples=samples)
 
     def draw_lone_syllable(self, random: Generator) -> Segment:
         utterance, index = self.draw_source(random, citation_share=0.45)
