@@ -1,6 +1,6 @@
 import Fastify, { type FastifyInstance, type FastifyRequest } from "fastify";
 import type { ServerContext } from "./context";
-import { handleError, handleNotFound } from "./http/errorHandler";
+import { handleError, handleNotFound, handleParserError } from "./http/errorHandler";
 import { registerPlugins } from "./http/plugins";
 import { registerWebApp } from "./http/webApp";
 import { registerRoutes } from "./routes";
@@ -23,6 +23,7 @@ export async function buildApp(
     logger: { level: LOG_LEVEL, stream: logStream, serializers: { req: serializeRequest } },
     trustProxy: TRUSTED_PROXIES,
     frameworkErrors: handleError,
+    clientErrorHandler: handleParserError,
     // Fastify's own 503 is English. Requests on open connections are served during shutdown.
     return503OnClosing: false,
   });
@@ -31,6 +32,10 @@ export async function buildApp(
   app.decorateRequest("user", null);
   app.setErrorHandler(handleError);
   app.addHook("onClose", () => context.speechPool.close());
+  // A connection that was busy when shutdown began would otherwise stay open and block it.
+  app.addHook("onResponse", async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
 
   await registerPlugins(app);
   if (WEB_DIRECTORY) await registerWebApp(app, WEB_DIRECTORY);

@@ -6,14 +6,18 @@ import { registerShutdown, runMain } from "./startup";
 import { importVoices } from "./voices/importVoices";
 import { createVoiceSource } from "./voices/voiceSource";
 
+/** Where `npm run build` exports the web app. */
+const WEB_DIRECTORY = "dist/web";
+
 await runMain(async () => {
-  const context = createContext(parseSettings(settingsSchema, process.env));
+  const context = createContext(parseSettings(settingsSchema, { WEB_DIRECTORY, ...process.env }));
+  const voiceSource = createVoiceSource(context.settings);
   const server = await startServer(context);
   const { log } = server.app;
 
   // Lessons work without recordings, so the import runs while the server is already listening.
   const shutdown = new AbortController();
-  const voiceImport = importVoices(context, createVoiceSource(context.settings), {
+  const voiceImport = importVoices(context, voiceSource, {
     signal: shutdown.signal,
   }).then(
     (result) => log.info(result, "Recordings imported"),

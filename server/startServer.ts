@@ -3,7 +3,7 @@ import type { FastifyInstance } from "fastify";
 import { deleteExpiredRows } from "./auth/deleteExpiredRows";
 import { buildApp } from "./buildApp";
 import type { ServerContext } from "./context";
-import { loadCourse } from "./course/loader/loadCourse";
+import { loadCourseInWorker } from "./course/loader/loadCourseInWorker";
 import { closeDatabase } from "./database/database";
 import { unwrapQueryError } from "./database/errors";
 import { migrateDatabase } from "./database/migrateDatabase";
@@ -18,8 +18,11 @@ export interface RunningServer {
 }
 
 async function loadAndLogCourse({ context, log }: FastifyInstance): Promise<void> {
-  const { database, settings, clock } = context;
-  const result = await loadCourse(database, settings.COURSE_DIRECTORY, clock.now());
+  const result = await loadCourseInWorker({
+    databaseUrl: context.settings.DATABASE_URL,
+    courseDirectory: context.settings.COURSE_DIRECTORY,
+    now: context.clock.now(),
+  });
   log.info(result, "Course loaded");
   if (result.problemCount > 0)
     log.warn(result, "The course has problems; run `npm run course:check`");

@@ -1,5 +1,12 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { parsePinyin } from "./parsePinyin";
+import { formatWordPinyin } from "./pinyin";
+import { isNumberedPinyin } from "./syllable";
+import { SYLLABLE_TABLE } from "./syllableTable";
+
+const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 2000 };
+const baseArbitrary = fc.constantFrom(...SYLLABLE_TABLE.keys());
 
 test.each([
   ["nǐ hǎo", "你好", "ni3 hao3"],
@@ -38,4 +45,34 @@ test.each([
   ["", "好"],
 ])("rejects %j for %s", (text, hanzi) => {
   expect(parsePinyin(text, hanzi)).toBeNull();
+});
+
+test("rejects an ambiguous text that is longer than any word", () => {
+  expect(parsePinyin(`mā${"xian".repeat(60)}x`, "先".repeat(90))).toBeNull();
+});
+
+test("reads back the tone marks of any word", () => {
+  const syllable = fc.tuple(baseArbitrary, fc.integer({ min: 1, max: 4 }));
+  const property = fc.property(fc.array(syllable, { minLength: 1, maxLength: 8 }), (syllables) => {
+    const numbered = syllables.map(([base, tone]) => base + tone).join(" ");
+    expect(parsePinyin(formatWordPinyin(numbered), "字".repeat(syllables.length))).toBe(numbered);
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test("returns null or valid numbered pinyin for any text", () => {
+  const fragment = fc.oneof(
+    baseArbitrary,
+    fc.constantFrom(..."0123456 '-:rRüǚā\u0301\u0306"),
+    fc.string({ unit: "binary", maxLength: 2 }),
+  );
+  const property = fc.property(
+    fc.array(fragment, { maxLength: 5 }),
+    fc.nat(3),
+    (fragments, count) => {
+      const result = parsePinyin(fragments.join(""), "字".repeat(count));
+      return result === null || isNumberedPinyin(result);
+    },
+  );
+  fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 50_000 });
 });

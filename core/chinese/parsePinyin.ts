@@ -1,9 +1,11 @@
 import { COMBINING_TONE_MARKS } from "./pinyin";
-import { NEUTRAL_TONE, TONES } from "./syllable";
+import { isNumberedPinyin, NEUTRAL_TONE, TONES } from "./syllable";
 import { SYLLABLE_TABLE } from "./syllableTable";
 
 /** `zhuang`, a combining mark and a digit. */
 const MAX_SYLLABLE_LENGTH = 8;
+/** The longest token. It bounds the backtracking, which is exponential in the syllable count. */
+const MAX_SYLLABLE_COUNT = 20;
 const TONE_MARK_PATTERN = /[\u0304\u0301\u030c\u0300]/g;
 const TONE_PATTERN = /[\u0304\u0301\u030c\u0300\d]/;
 
@@ -57,6 +59,9 @@ export function parsePinyin(text: string, hanzi: string): string | null {
   const spelling = normalizeSpelling(text);
   if (!TONE_PATTERN.test(spelling) && !NEUTRAL_WORD_PATTERN.test(spelling)) return null;
   const count = [...hanzi].length;
+  if (count > MAX_SYLLABLE_COUNT) return null;
   const syllables = splitSyllables(spelling, count, true) ?? splitSyllables(spelling, count, false);
-  return syllables?.join(" ") ?? null;
+  const numbered = syllables?.join(" ") ?? "";
+  // An erhua r needs a syllable before it.
+  return isNumberedPinyin(numbered) ? numbered : null;
 }

@@ -28,14 +28,14 @@ export const itemContentSchema = z.discriminatedUnion("kind", [
   /** A play button. Without a recording, the app shows the reading instead. */
   z.object({ kind: z.literal("audio"), tokens: tokensSchema }),
   /** A play button whose text the client is not told, for items that the server grades. */
-  z.object({ kind: z.literal("recordings"), recordings: z.array(recordingSchema) }),
+  z.object({ kind: z.literal("recordings"), recordings: z.array(recordingSchema).max(200) }),
   z.object({ kind: z.literal("prose"), text: richTextSchema }),
   z.object({ kind: z.literal("tone"), tone: toneSchema }),
   /** Some strokes of a character, over a faded copy of the others when `hasOutline` is set. */
   z.object({
     kind: z.literal("strokes"),
     hanzi: hanziSchema,
-    strokeIndexes: z.array(indexSchema),
+    strokeIndexes: z.array(indexSchema).max(64),
     hasOutline: z.boolean(),
   }),
 ]);
@@ -69,7 +69,7 @@ export const orderItemSchema = z.object({
   /** In the scrambled order in which they are shown. */
   tiles: z.array(itemContentSchema).min(2).max(12),
   /** Each one lists every tile index once. The first is the model answer. */
-  acceptedOrders: z.array(z.array(indexSchema)).min(1),
+  acceptedOrders: z.array(z.array(indexSchema).max(12)).min(1).max(200),
 });
 export type OrderItem = z.infer<typeof orderItemSchema>;
 

@@ -14,10 +14,10 @@ export type Cue = z.infer<typeof cueSchema>;
 
 /** Every media `url` is a path on the API's origin. `cues` is empty when the audio is not aligned. */
 export const recordingSchema = z.object({
-  url: z.string(),
+  url: z.string().max(200),
   durationSec: z.number(),
   byteCount: z.int(),
-  cues: z.array(cueSchema),
+  cues: z.array(cueSchema).max(500),
 });
 export type Recording = z.infer<typeof recordingSchema>;
 

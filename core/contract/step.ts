@@ -4,6 +4,7 @@ import { richTextSchema, tokenSchema, tokensSchema } from "./text";
 
 const id = z.uuid();
 const sentenceIds = z.array(z.uuid()).max(20);
+const paragraphs = z.array(richTextSchema).max(50);
 
 export const stepSchema = z.discriminatedUnion("kind", [
   z.object({ id, kind: z.literal("word"), wordId: z.uuid(), sentenceIds }),
@@ -33,7 +34,7 @@ export const stepSchema = z.discriminatedUnion("kind", [
     /** The syllabus's number of the grammar point. */
     pointNumber: z.int().nullable(),
     title: richTextSchema,
-    paragraphs: z.array(richTextSchema),
+    paragraphs,
     pattern: richTextSchema,
     sentenceIds,
     mistake: z.object({ wrong: tokensSchema, right: tokensSchema, explanation: richTextSchema }),
@@ -42,18 +43,18 @@ export const stepSchema = z.discriminatedUnion("kind", [
     id,
     kind: z.literal("card"),
     title: richTextSchema,
-    paragraphs: z.array(richTextSchema),
+    paragraphs,
     /** SVG source in the light theme's colours. */
     drawing: z.string().max(50_000).nullable(),
-    examples: z.array(z.object({ tokens: tokensSchema, spanish: z.string().max(1000) })),
+    examples: z.array(z.object({ tokens: tokensSchema, spanish: z.string().max(1000) })).max(100),
   }),
   z.object({
     id,
     kind: z.literal("reading"),
     title: richTextSchema,
     /** `speaker` is empty for narration. */
-    lines: z.array(z.object({ speaker: tokensSchema, sentenceId: z.uuid() })),
-    questions: z.array(choiceItemSchema),
+    lines: z.array(z.object({ speaker: tokensSchema, sentenceId: z.uuid() })).max(60),
+    questions: z.array(choiceItemSchema).max(50),
   }),
   z.object({
     id,

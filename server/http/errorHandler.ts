@@ -1,17 +1,31 @@
 import type { ErrorBody } from "@tonada/core/contract/endpoint";
 import type { FastifyReply, FastifyRequest } from "fastify";
+import { STATUS_CODES } from "node:http";
+import type { Socket } from "node:net";
 import { getSqlState, isDatabaseUnavailable, unwrapQueryError } from "../database/errors";
 import { RateLimitError } from "../rateLimits/rateLimit";
 import { ApiError } from "./ApiError";
 
+const TOO_LARGE_BODY: ErrorBody = {
+  code: "too_large",
+  message: "Lo que enviaste es demasiado grande.",
+};
+
 /** For the 4xx errors of Fastify and its plugins, whose messages are English. */
 const CLIENT_ERROR_BODIES: Record<number, ErrorBody> = {
-  413: { code: "too_large", message: "Lo que enviaste es demasiado grande." },
+  413: TOO_LARGE_BODY,
+  414: TOO_LARGE_BODY,
   415: { code: "unsupported_format", message: "No aceptamos ese formato." },
+  431: TOO_LARGE_BODY,
 };
 const DEFAULT_CLIENT_ERROR_BODY: ErrorBody = {
   code: "invalid_request",
   message: "No pudimos leer la solicitud.",
+};
+
+const STATUS_CODES_BY_PARSER_ERROR: Record<string, number> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 408,
+  HPE_HEADER_OVERFLOW: 431,
 };
 
 /** The SQLSTATE class of values that PostgreSQL cannot store, such as text with a NUL character. */
@@ -46,4 +60,18 @@ export function handleError(error: unknown, request: FastifyRequest, reply: Fast
 
 export function handleNotFound(request: FastifyRequest, reply: FastifyReply): void {
   handleError(new ApiError(404, "not_found", "No encontramos lo que buscas."), request, reply);
+}
+
+/** For a request that Node's HTTP parser refused, so that there is a socket but no reply object. */
+export function handleParserError(error: { code: string }, socket: Socket): void {
+  const statusCode = STATUS_CODES_BY_PARSER_ERROR[error.code] ?? 400;
+  const body = JSON.stringify(CLIENT_ERROR_BODIES[statusCode] ?? DEFAULT_CLIENT_ERROR_BODY);
+  const headerLines = [
+    `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+    "Content-Type: application/json",
+    `Content-Length: ${Buffer.byteLength(body)}`,
+    "Connection: close",
+  ];
+  if (socket.writable) socket.write([...headerLines, "", body].join("\r\n"));
+  socket.destroy();
 }

@@ -1,6 +1,6 @@
 import { Piscina } from "piscina";
 import { ApiError } from "../http/ApiError";
-import { resolveProjectPath } from "../paths";
+import { resolveWorkerPath } from "../paths";
 import type { Tasks } from "./worker";
 
 /** With more tasks than this waiting for each thread, the app's upload would time out. */
@@ -12,7 +12,7 @@ export class SpeechPool {
 
   constructor(threadCount: number) {
     this.pool = new Piscina({
-      filename: resolveProjectPath("server/pronunciation/workerEntry.js"),
+      filename: resolveWorkerPath("speech"),
       minThreads: 0,
       maxThreads: threadCount,
       // A new thread has to load the model again.

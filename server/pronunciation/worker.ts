@@ -6,6 +6,12 @@ const TASKS = { alignRecording, measurePitch, scoreRecording };
 export type Tasks = typeof TASKS;
 
 /** `SpeechPool.runTask` has already checked the type of `input` against `name`. */
-export function dispatchTask({ name, input }: { name: keyof Tasks; input: never }): unknown {
+export default function dispatchTask({
+  name,
+  input,
+}: {
+  name: keyof Tasks;
+  input: never;
+}): unknown {
   return TASKS[name](input);
 }

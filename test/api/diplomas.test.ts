@@ -133,6 +133,12 @@ describe("the PDF", () => {
     expect(body).toContain(`/URI (https://tonada.test/verify/${serial})`);
   });
 
+  it("escapes PDF syntax in a name", async () => {
+    const learner = await createCandidate();
+    const { pdfUrl } = await issueDiploma(learner, "Ana) /Keywords (x");
+    expect((await learner.get(pdfUrl)).body).toContain(String.raw`Ana\) /Keywords \(x)`);
+  });
+
   it("is served to nobody but its owner", async () => {
     const { pdfUrl } = await issueDiploma(await createCandidate());
     expect((await server.visitor.get(pdfUrl)).statusCode).toBe(401);

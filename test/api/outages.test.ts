@@ -1,12 +1,14 @@
 import { requestCodeEndpoint } from "@tonada/core/contract/auth";
+import { exportDataEndpoint } from "@tonada/core/contract/profile";
+import { scorePronunciationEndpoint } from "@tonada/core/contract/pronunciation";
 import { getHealthEndpoint } from "@tonada/core/contract/service";
-import { getAccountEndpoint } from "@tonada/core/contract/user";
+import { deleteAccountEndpoint, getAccountEndpoint } from "@tonada/core/contract/user";
 import { isDatabaseUnavailable } from "@tonada/server/database/errors";
 import { migrateDatabase } from "@tonada/server/database/migrateDatabase";
 import { createSmtpMailer } from "@tonada/server/mail/mailer";
 import { sql } from "drizzle-orm";
-import { rm, writeFile } from "node:fs/promises";
-import { afterAll, expect, it, onTestFinished } from "vitest";
+import { rename, rm, writeFile } from "node:fs/promises";
+import { afterAll, describe, expect, it, onTestFinished } from "vitest";
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -14,6 +16,7 @@ import {
 } from "../../dev/server/databases";
 import { startMailbox } from "../../dev/server/mailbox";
 import { createLearner } from "../support/learners";
+import { buildSpeechUpload } from "../support/speechUpload";
 import { startTestServer } from "../support/testServer";
 
 const server = await startTestServer({ environment: { RATE_LIMIT_FACTOR: "1" } });
@@ -82,14 +85,38 @@ it("returns 503 while the mail server is down, without using up the rate limit",
   expect((await requestCode()).statusCode).toBe(204);
 });
 
-it("throws a 503 while the media directory is unwritable, then recovers", async () => {
-  const { mediaStore } = context;
-  const saveFile = () => mediaStore.savePublicFile(Buffer.from("voz"), "mp3");
-  // A file in the directory's place blocks root too, which permissions do not.
-  await writeFile(mediaStore.publicDirectory, "");
-  await expect(saveFile()).rejects.toMatchObject({ statusCode: 503, code: "storage_unavailable" });
-  await rm(mediaStore.publicDirectory);
-  await expect(saveFile()).resolves.toMatch(/\.mp3$/);
+describe("while the media directory is unwritable", () => {
+  const upload = buildSpeechUpload();
+
+  /** Puts a file at the directory's path, which blocks root too, unlike permissions. */
+  async function withUnwritableMedia<Result>(action: () => Promise<Result>): Promise<Result> {
+    const { rootDirectory } = context.mediaStore;
+    await rename(rootDirectory, `${rootDirectory}.backup`);
+    await writeFile(rootDirectory, "");
+    try {
+      return await action();
+    } finally {
+      await rm(rootDirectory);
+      await rename(`${rootDirectory}.backup`, rootDirectory);
+    }
+  }
+
+  it("a recording gets a 503, and its retry afterwards is stored once", async () => {
+    const learner = await createLearner(server);
+    const response = await withUnwritableMedia(() =>
+      learner.request(scorePronunciationEndpoint, upload),
+    );
+    await learner.call(scorePronunciationEndpoint, upload);
+    expect([response.statusCode, response.json().code]).toEqual([503, "storage_unavailable"]);
+    expect((await learner.call(exportDataEndpoint)).pronunciationAttempts).toHaveLength(1);
+  });
+
+  it("an account is not deleted", async () => {
+    const learner = await createLearner(server);
+    const response = await withUnwritableMedia(() => learner.request(deleteAccountEndpoint));
+    expect(response.statusCode).toBe(503);
+    expect((await learner.request(getAccountEndpoint)).statusCode).toBe(200);
+  });
 });
 
 it("migrates an empty database from three processes at once", async () => {

@@ -77,6 +77,15 @@ describe("GET /me/export", () => {
     });
   });
 
+  it("keeps a name with markup and quotes as a JSON string", async () => {
+    const displayName = '=1+1","x":"<b>Íñigo</b>';
+    const response = await (
+      await createLearner(server, { displayName })
+    ).request(exportDataEndpoint);
+    expect(response.headers["content-type"]).toContain("application/json");
+    expect(response.json().user.displayName).toBe(displayName);
+  });
+
   it("omits the password hash", async () => {
     await learner.call(setPasswordEndpoint, { body: { password: "ni hao ma 2026" } });
     expect((await learner.request(exportDataEndpoint)).body).not.toContain("argon2");

@@ -102,6 +102,7 @@ describe("a dry run", () => {
     ["UTF-8", Buffer.from(CLEAN_CSV, "utf16le")],
     ["comillas", Buffer.from(`${HEADER}\n猫,mao1,"gato`)],
     ["dos veces", Buffer.from("Simplificado,Pinyin,pinyin\n猫,mao1,mao1")],
+    ["5000 caracteres", Buffer.from(`${HEADER}\n猫,mao1,${"a".repeat(5001)}`)],
     ["dañado", Buffer.from("PK\x03\x04 truncated")],
   ])("an unreadable file gets a 400 that mentions %j", async (expectedText, file) => {
     const response = await editor.request(checkWordImportEndpoint, { file });

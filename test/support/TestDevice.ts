@@ -22,9 +22,9 @@ export class TestDevice {
   readonly store = createDocumentStore();
   queue!: SyncQueue;
 
-  private constructor(private readonly client: ApiClient) {}
+  private constructor(private readonly client: Pick<ApiClient, "call">) {}
 
-  static async start(client: ApiClient): Promise<TestDevice> {
+  static async start(client: Pick<ApiClient, "call">): Promise<TestDevice> {
     const device = new TestDevice(client);
     await device.restartApp();
     return device;

@@ -24,18 +24,21 @@ export interface ApiClient {
   get(url: string, headers?: Record<string, string>): Promise<LightMyRequestResponse>;
 }
 
-function listStringEntries(values: unknown): [string, string][] {
+export function listStringEntries(values: unknown): [string, string][] {
   return Object.entries(values ?? {})
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => [name, String(value)]);
 }
 
-function buildPath(endpoint: Endpoint, params: unknown): string {
+export function buildPath(endpoint: Endpoint, params: unknown): string {
   const values = new Map(listStringEntries(params));
   return endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(values.get(name) ?? ""));
 }
 
-function buildForm(fileField: string, { body, file, fileName = "upload" }: RawInput): FormData {
+export function buildForm(
+  fileField: string,
+  { body, file, fileName = "upload" }: RawInput,
+): FormData {
   const form = new FormData();
   if (file) form.append(fileField, new Blob([new Uint8Array(file)]), fileName);
   for (const [name, value] of listStringEntries(body)) form.append(name, value);

@@ -58,7 +58,7 @@ export function buildFinishedRun(
 }
 
 export function syncFacts(
-  learner: ApiClient,
+  learner: Pick<ApiClient, "call">,
   items: Fact[] = [],
   since?: number,
 ): Promise<SyncResponse> {

@@ -78,6 +78,12 @@ async function startInstance(
   return { app, context, database, clock, mailbox, logLines, visitor: createApiClient(app), close };
 }
 
+/** Builds the real app on the migrated database and the media directory of `options.environment`. */
+export function connectTestServer(options: TestServerOptions): Promise<TestServer> {
+  const settings = parseSettings(settingsSchema, { ...TEST_ENVIRONMENT, ...options.environment });
+  return startInstance(createContext(settings), options);
+}
+
 /**
  * Builds the real app on a new database and media directory, which `close` removes:
  * `const server = await startTestServer(); afterAll(() => server.close());`
@@ -85,12 +91,8 @@ async function startInstance(
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const storage = await createTemporaryStorage();
   await migrateDatabase(storage.environment.DATABASE_URL);
-  const settings = parseSettings(settingsSchema, {
-    ...TEST_ENVIRONMENT,
-    ...storage.environment,
-    ...options.environment,
-  });
-  const server = await startInstance(createContext(settings), options);
+  const environment = { ...storage.environment, ...options.environment };
+  const server = await connectTestServer({ ...options, environment });
   return {
     ...server,
     async close() {

@@ -12,6 +12,10 @@ export const wordHanziSchema = z.string().regex(/^\p{Script=Han}{1,8}$/u, HANZI_
 
 /** A handwriting step shows all the meanings, and has room for this many characters. */
 const MAX_MEANINGS_LENGTH = 200;
+const MEANINGS_LENGTH_ERROR = {
+  error: `Los significados pueden sumar hasta ${MAX_MEANINGS_LENGTH} caracteres.`,
+  abort: true,
+};
 
 export function hasValidReading({ pinyinNumbered }: Token): boolean {
   return pinyinNumbered === "" || isNumberedPinyin(pinyinNumbered);
@@ -24,11 +28,12 @@ export const wordDraftSchema = z
     traditional: wordHanziSchema,
     pinyinNumbered: z.string().max(160, "El pinyin es demasiado largo."),
     spanishMeanings: z
-      .array(z.string().trim().min(1))
+      .array(z.string().trim().min(1).max(MAX_MEANINGS_LENGTH, MEANINGS_LENGTH_ERROR))
       .min(1, "Escribe al menos un significado.")
+      .max(MAX_MEANINGS_LENGTH, MEANINGS_LENGTH_ERROR)
       .refine(
         (meanings) => meanings.join("; ").length <= MAX_MEANINGS_LENGTH,
-        `Los significados pueden sumar hasta ${MAX_MEANINGS_LENGTH} caracteres.`,
+        MEANINGS_LENGTH_ERROR,
       ),
     partOfSpeech: z.enum(
       partOfSpeechSchema.options,

@@ -20,6 +20,7 @@ export interface WordSheet {
 type Table = { rowNumber: number; values: string[] }[];
 
 const MAX_ROW_COUNT = 10_000;
+const MAX_CELL_LENGTH = 5000;
 const ZIP_SIGNATURE = "PK\x03\x04";
 /** A title above the header misleads Papa Parse's own guess, so each delimiter is tried. */
 const DELIMITERS = [";", ",", "\t", "|"];
@@ -79,6 +80,19 @@ function readCsvTable(content: Buffer): Table {
   return [];
 }
 
+function checkTableSize(body: Table): void {
+  if (body.length === 0) throw createFileError("El archivo no tiene filas bajo los encabezados.");
+  if (body.length > MAX_ROW_COUNT) {
+    throw createFileError(`El archivo puede tener hasta ${MAX_ROW_COUNT} filas.`);
+  }
+  const longRow = body.find(({ values }) => values.some(({ length }) => length > MAX_CELL_LENGTH));
+  if (longRow) {
+    throw createFileError(
+      `La fila ${longRow.rowNumber} tiene una celda de más de ${MAX_CELL_LENGTH} caracteres.`,
+    );
+  }
+}
+
 /** Reads a CSV or XLSX file. Throws a 400 that names the cause if no row can be read. */
 export async function readWordSheet(filePath: string): Promise<WordSheet> {
   const content = await readFile(filePath);
@@ -94,10 +108,7 @@ export async function readWordSheet(filePath: string): Promise<WordSheet> {
       "No encontramos la fila de encabezados. Necesita «Simplificado» y otra columna, como «Significados».",
     );
   }
-  if (body.length === 0) throw createFileError("El archivo no tiene filas bajo los encabezados.");
-  if (body.length > MAX_ROW_COUNT) {
-    throw createFileError(`El archivo puede tener hasta ${MAX_ROW_COUNT} filas.`);
-  }
+  checkTableSize(body);
 
   const columns = header.values.map(findColumn);
   const repeated = columns.find((column, index) => column && columns.indexOf(column) < index);
