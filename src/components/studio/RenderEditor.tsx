@@ -17,8 +17,9 @@ interface RenderEditorProps {
   render: Render;
   file: RenderFile;
   hasSpanishPart: boolean;
-  /** Hidden while there are unsaved changes, which it would lose. */
+  /** These two are hidden while there are unsaved changes, which they would lose. */
   nextButton: ReactNode;
+  versionChoice: ReactNode;
   /** Shown under the preview. */
   children: ReactNode;
 }
@@ -30,6 +31,7 @@ export function RenderEditor({
   file,
   hasSpanishPart,
   nextButton,
+  versionChoice,
   children,
 }: RenderEditorProps): ReactNode {
   const { t } = useTranslation();
@@ -68,6 +70,7 @@ export function RenderEditor({
           nextButton
         )}
       </RenderActions>
+      {!editedTiming && versionChoice}
     </SplitLayout>
   );
 }

@@ -62,35 +62,36 @@ function SubjectReview({
   const nextButton = (
     <Button variant="secondary" label={t("studio.review.next")} onPress={openNextSubject} />
   );
+  const versionChoice = renders.length > 1 && (
+    <ChoiceRow
+      label={t("studio.review.version")}
+      values={[...renders.keys()]}
+      selectedValue={selectedIndex}
+      getLabel={(index) => versionLabels[index] ?? ""}
+      onSelect={setSelectedIndex}
+    />
+  );
+  if (!render.file) {
+    return (
+      <SplitLayout side={takesSection}>
+        <ProcessingSection render={render} />
+        <RenderActions render={render}>{nextButton}</RenderActions>
+        {versionChoice}
+      </SplitLayout>
+    );
+  }
   return (
-    <>
-      {renders.length > 1 && (
-        <ChoiceRow
-          label={t("studio.review.version")}
-          values={[...renders.keys()]}
-          selectedValue={selectedIndex}
-          getLabel={(index) => versionLabels[index] ?? ""}
-          onSelect={setSelectedIndex}
-        />
-      )}
-      {render.file ? (
-        <RenderEditor
-          key={`${render.id}/${render.revision}`}
-          subject={subject}
-          render={render}
-          file={render.file}
-          hasSpanishPart={params.queue === "video"}
-          nextButton={nextButton}
-        >
-          {takesSection}
-        </RenderEditor>
-      ) : (
-        <SplitLayout side={takesSection}>
-          <ProcessingSection render={render} />
-          <RenderActions render={render}>{nextButton}</RenderActions>
-        </SplitLayout>
-      )}
-    </>
+    <RenderEditor
+      key={`${render.id}/${render.revision}`}
+      subject={subject}
+      render={render}
+      file={render.file}
+      hasSpanishPart={params.queue === "video"}
+      nextButton={nextButton}
+      versionChoice={versionChoice}
+    >
+      {takesSection}
+    </RenderEditor>
   );
 }
 

@@ -37,12 +37,12 @@ export function StudioPage(): ReactNode {
       actions={<QueueAction items={currentItems} filters={filters} />}
     >
       <MissingProgramsCard />
+      <QueueFiltersCard
+        value={filters}
+        onChange={setFilters}
+        countsByStage={query.data?.countsByStage}
+      />
       <SplitLayout side={<FileDropSection />}>
-        <QueueFiltersCard
-          value={filters}
-          onChange={setFilters}
-          countsByStage={query.data?.countsByStage}
-        />
         <QueryView query={query}>
           {(page) => (
             <QueueList
