@@ -19,6 +19,58 @@ function forbidImports(files, group) {
   };
 }
 
+const HERMES_MESSAGE = "Hermes lacks this built-in; see docs/phone.md.";
+// prettier-ignore
+const MISSING_METHODS = [
+  "toSorted", "isWellFormed", "toWellFormed", "throwIfAborted", "formatRange", "toArray",
+  "difference", "symmetricDifference", "isSubsetOf", "isSupersetOf", "isDisjointFrom",
+];
+const MISSING_STATIC_MEMBERS = {
+  AbortSignal: ["abort", "any", "timeout"],
+  Array: ["fromAsync"],
+  crypto: ["randomUUID", "subtle"],
+  Intl: [
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "RelativeTimeFormat",
+    "Segmenter",
+    "supportedValuesOf",
+  ],
+  Map: ["groupBy"],
+  Object: ["groupBy"],
+  Promise: ["try", "withResolvers"],
+  RegExp: ["escape"],
+};
+const BROWSER_GLOBALS = [
+  "window",
+  "document",
+  "navigator",
+  "location",
+  "localStorage",
+  "indexedDB",
+];
+
+const phoneRuntimeRules = {
+  files: ["app/**", "constants/**", "core/**", "src/**"],
+  ignores: [...TEST_FILES, "**/*.web.*", "src/screens/web/**", "src/**/{console,studio}/**"],
+  rules: {
+    "no-restricted-properties": [
+      "error",
+      ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+      ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+        properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+      ),
+    ],
+    "no-restricted-globals": [
+      "error",
+      ...["Iterator", "FinalizationRegistry"].map((name) => ({ name, message: HERMES_MESSAGE })),
+      ...BROWSER_GLOBALS.map((name) => ({ name, message: "Use it only in a .web file." })),
+    ],
+  },
+};
+
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", ".data", ".venv", "test-results", "**/expo-env.d.ts"]),
   expoConfig,
@@ -42,6 +94,7 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.config.js"], languageOptions: { globals: globals.node } },
+  phoneRuntimeRules,
   forbidImports(["core/**"], [...DEV_IMPORTS, ...SERVER_IMPORTS, ...APP_IMPORTS, "node:*"]),
   forbidImports(["server/**"], [...DEV_IMPORTS, ...APP_IMPORTS]),
   forbidImports(["src/**", "constants/**"], ABOVE_COMPONENTS),

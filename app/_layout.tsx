@@ -1,1 +1,2 @@
 export { RootLayout as default } from "@/src/screens/layouts/RootLayout";
+export { CrashScreen as ErrorBoundary } from "@/src/screens/mobile/CrashScreen";

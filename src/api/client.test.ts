@@ -3,17 +3,10 @@ import axios, { AxiosError } from "axios";
 import { callEndpoint } from "./client";
 import { saveTokens, useTokenState } from "./tokens";
 
-jest.mock("@/src/storage/secretStore", () => {
-  const { getItem, setItem, removeItem } = jest
-    .requireActual("@/test/screens/memoryDocumentStore")
-    .createDocumentStore();
-  return { readSecret: getItem, writeSecret: setItem, removeSecret: removeItem };
-});
-jest.mock("axios", () => {
-  const actualAxios = jest.requireActual("axios");
-  actualAxios.defaults.adapter = jest.fn();
-  return actualAxios;
-});
+jest.mock("axios", () => jest.requireActual("@/test/screens/mockAxios").default);
+jest.mock("@/src/storage/secretStore", () =>
+  jest.requireActual("@/test/screens/memorySecretStore"),
+);
 
 const EXPIRED_TOKENS = { accessToken: "expired", refreshToken: "first" };
 const FRESH_TOKENS = { accessToken: "fresh", refreshToken: "second" };

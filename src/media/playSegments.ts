@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { createSoundPlayer } from "./createSoundPlayer";
 import type { SoundPlayer } from "./SoundPlayer";
 
@@ -53,6 +54,10 @@ export async function playSegments(
   segments: readonly AudioSegment[],
   { signal, rate = 1, onProgress }: PlaybackOptions,
 ): Promise<void> {
+  // The system pauses the player during a call or in the background, which would count as a stall.
+  const appStateSubscription = AppState.addEventListener("change", (appState) => {
+    if (appState !== "active") stopPlayback();
+  });
   let preloadedPlayer: SoundPlayer | undefined;
   try {
     for (const [index, { uri, startSec = 0, endSec = Infinity }] of segments.entries()) {
@@ -67,6 +72,7 @@ export async function playSegments(
       );
     }
   } finally {
+    appStateSubscription.remove();
     preloadedPlayer?.release();
   }
 }

@@ -32,16 +32,12 @@ function readLevel(recorder: AudioRecorder): number {
   return Math.min(Math.max(level, 0), 1);
 }
 
-/** Records until `stopSignal` aborts or the time limit is reached. */
-export async function captureRecording(
+/** Returns how long the button was held, in milliseconds. */
+async function recordUntilStopped(
   recorder: AudioRecorder,
-  { recordingOptions, stopSignal, onProgress }: CaptureOptions,
-): Promise<Capture> {
-  stopPlayback();
-  await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: true });
+  { stopSignal, onProgress }: CaptureOptions,
+): Promise<number> {
   try {
-    // Without options, iOS would overwrite the previous recording's file.
-    await recorder.prepareToRecordAsync(recordingOptions);
     // Also after an early release: only a started recorder can stop and free the microphone.
     recorder.record();
     const startMs = Date.now();
@@ -52,9 +48,31 @@ export async function captureRecording(
       elapsedMs = Date.now() - startMs;
     }
     await sleep(TAIL_MS);
+    return elapsedMs;
+  } finally {
+    // Android's `record` throws if the microphone is busy, and cannot be prepared again until `stop`.
     await recorder.stop();
+  }
+}
+
+/** Records until `stopSignal` aborts or the time limit is reached. */
+export async function captureRecording(
+  recorder: AudioRecorder,
+  options: CaptureOptions,
+): Promise<Capture> {
+  stopPlayback();
+  // By default, iOS lets another app's music play on into the recording.
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    allowsRecording: true,
+    interruptionMode: "doNotMix",
+  });
+  try {
+    // Without options, iOS would overwrite the previous recording's file.
+    await recorder.prepareToRecordAsync(options.recordingOptions);
+    const heldMs = await recordUntilStopped(recorder, options);
     if (!recorder.uri) throw new Error("recorder.uri is empty after stop()");
-    return { uri: recorder.uri, isTooShort: elapsedMs < MIN_RECORDING_SEC * 1000 };
+    return { uri: recorder.uri, isTooShort: heldMs < MIN_RECORDING_SEC * 1000 };
   } finally {
     await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
   }

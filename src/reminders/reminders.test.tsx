@@ -9,6 +9,7 @@ import { renderScreen } from "@/test/screens/renderScreen";
 import { useReminderSchedule } from "./reminders";
 
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-localization", () => ({
   getCalendars: () => [{ timeZone: "America/Mexico_City" }],
 }));

@@ -22,7 +22,8 @@ export function createDocumentStore(name: string): DocumentStore {
   return {
     async getItem(key) {
       const file = getFile(key);
-      return file.exists ? file.text() : null;
+      // `text()` reads on another thread, where `setItem` or `clear` could delete the file first.
+      return file.exists ? file.textSync() : null;
     },
     async setItem(key, value) {
       directory.create({ intermediates: true, idempotent: true });

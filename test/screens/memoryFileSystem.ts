@@ -50,7 +50,7 @@ export class File extends Entry {
     return new Directory(this.uri.slice(0, this.uri.lastIndexOf("/")));
   }
 
-  async text() {
+  textSync() {
     return files.get(this.uri);
   }
 

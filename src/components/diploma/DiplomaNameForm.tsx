@@ -10,6 +10,7 @@ import { Button } from "@/src/components/kit/Button";
 import { ErrorText } from "@/src/components/kit/ErrorText";
 import { FormTextField } from "@/src/components/kit/FormTextField";
 import { Card } from "@/src/components/kit/Surface";
+import { useDiscardPrompt } from "@/src/components/navigation/leavePrompts";
 
 interface DiplomaNameFormProps {
   initialName: string;
@@ -25,11 +26,12 @@ export function DiplomaNameForm({
   onCancel,
 }: DiplomaNameFormProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(diplomaNameSchema),
     defaultValues: { fullName: initialName },
   });
   const submission = useMutation({ mutationFn: onSubmit });
+  useDiscardPrompt(formState.isDirty);
   const submitForm = handleSubmit(({ fullName }) => submission.mutate(fullName));
   return (
     <Card>

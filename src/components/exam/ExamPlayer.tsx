@@ -11,6 +11,7 @@ import { ProgressBar } from "@/src/components/kit/ProgressBar";
 import { Screen, ScreenBody, ScreenFrame } from "@/src/components/kit/Screen";
 import { StatusCard } from "@/src/components/kit/StatusCard";
 import { TopBar } from "@/src/components/kit/TopBar";
+import { useLeavePrompt } from "@/src/components/navigation/leavePrompts";
 import { useIsPastDeadline } from "@/src/exams/countdown";
 import { saveExamDraft, type ExamDraft } from "@/src/exams/examDrafts";
 import { useAnswerUpload } from "@/src/exams/useAnswerUpload";
@@ -29,6 +30,7 @@ export function ExamPlayer({ sitting, initialDraft }: ExamPlayerProps): ReactNod
   const [draft, setDraft] = useState(initialDraft);
   const { unsentAnswers, isRetrying } = useAnswerUpload(id, draft.answers);
   const isPastDeadline = useIsPastDeadline(deadlineMs);
+  useLeavePrompt(!isPastDeadline, { title: t("exam.leaveTitle"), message: t("exam.clockNote") });
   const {
     mutate: submitExam,
     isPending,

@@ -6,6 +6,7 @@ import { GAPS, RADII } from "@/constants/layout";
 import { ProseText } from "@/src/components/chinese/ProseText";
 import { AppText } from "@/src/components/kit/AppText";
 import { Column, Row } from "@/src/components/kit/Layout";
+import { useAnnouncement } from "@/src/components/kit/useAnnouncement";
 import { Mascot } from "@/src/components/mascots/Mascot";
 import { createThemedStyles } from "@/src/theme/useTheme";
 
@@ -19,12 +20,10 @@ export function AnswerFeedback({ isCorrect, xp, explanation }: AnswerFeedbackPro
   const { t } = useTranslation();
   const styles = useStyles();
   const praise = xp > 0 ? t("games.correctWithXp", { xp }) : t("games.correct");
+  const verdict = isCorrect ? praise : t("games.wrong");
+  useAnnouncement(verdict);
   return (
-    <Row
-      role="alert"
-      aria-live="polite"
-      style={[styles.feedback, isCorrect ? styles.right : styles.wrong]}
-    >
+    <Row role="alert" style={[styles.feedback, isCorrect ? styles.right : styles.wrong]}>
       <Mascot
         name={isCorrect ? "mango" : "lichi"}
         pose={isCorrect ? "celebrating" : "encouraging"}
@@ -32,7 +31,7 @@ export function AnswerFeedback({ isCorrect, xp, explanation }: AnswerFeedbackPro
       />
       <Column gap="tight" grows>
         <AppText variant="cardTitle" color={isCorrect ? "success" : "danger"}>
-          {isCorrect ? praise : t("games.wrong")}
+          {verdict}
         </AppText>
         {!isCorrect && (
           <ScrollView style={styles.explanation}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, SHADOWS } from "@/constants/layout";
 import { useIsWideLayout } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
@@ -16,6 +16,7 @@ type NoticeKind = "success" | "danger";
 
 export function showNotice(message: string, kind: NoticeKind = "success"): void {
   Toast.show({ type: kind, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 function Notice({ message, kind }: { message: string | undefined; kind: NoticeKind }): ReactNode {

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, type ContentWidth } from "@/constants/layout";
 import { createThemedStyles } from "@/src/theme/useTheme";
+import { useScrollToFocusedInput } from "./useScrollToFocusedInput";
 
 interface ScreenBodyProps {
   children: ReactNode;
@@ -46,6 +47,7 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  useScrollToFocusedInput(scrollRef);
   const { bottom } = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
   const paddingBottom = footer ? GAPS.tile : PAGE_INSETS.bottom + bottom;

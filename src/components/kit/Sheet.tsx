@@ -51,6 +51,7 @@ export function Sheet({ title, action, children }: SheetProps): ReactNode {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={goBack}
           style={[styles.sheet, dragStyle]}
         >
           <GestureDetector gesture={dragGesture}>

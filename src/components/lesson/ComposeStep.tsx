@@ -10,6 +10,7 @@ import { Row } from "@/src/components/kit/Layout";
 import { ScreenBody } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
 import { TextField } from "@/src/components/kit/TextField";
+import { useDiscardPrompt } from "@/src/components/navigation/leavePrompts";
 import { usePreferences } from "@/src/settings/preferences";
 import { SentenceCard } from "./SentenceCard";
 import type { StepProps } from "./StepBody";
@@ -19,6 +20,7 @@ export function ComposeStep({ step, onDone }: StepProps<"compose">): ReactNode {
   const script = usePreferences((preferences) => preferences.script);
   const [answer, setAnswer] = useState("");
   const [showsModel, setShowsModel] = useState(false);
+  useDiscardPrompt(answer !== "" && !showsModel);
   // The course often lists the words in the order of the model answer.
   const givenWords = [...step.givenWords].sort((a, b) =>
     a.pinyinNumbered.localeCompare(b.pinyinNumbered),

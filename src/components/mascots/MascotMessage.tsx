@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { ColorName } from "@/constants/colors";
 import { AppText } from "@/src/components/kit/AppText";
 import { Column, Row } from "@/src/components/kit/Layout";
+import { useAnnouncement } from "@/src/components/kit/useAnnouncement";
 import { Mascot } from "./Mascot";
 import type { MascotName, MascotPose } from "./pose";
 
@@ -26,8 +27,9 @@ export function MascotMessage({
   score,
   isAnnounced = true,
 }: MascotMessageProps): ReactNode {
+  useAnnouncement(isAnnounced ? [title, message, score].join("\n").trim() : null);
   return (
-    <Row aria-live={isAnnounced ? "polite" : "off"}>
+    <Row role={isAnnounced ? "status" : undefined}>
       <Mascot name={name} pose={pose} size={68} />
       <Column gap="tight" grows>
         <AppText variant="strong" color={color}>

@@ -13,13 +13,13 @@ import { Button } from "@/src/components/kit/Button";
 import { ErrorText } from "@/src/components/kit/ErrorText";
 import { FormTextField } from "@/src/components/kit/FormTextField";
 import { showNotice } from "@/src/components/kit/Notice";
-import { goBack } from "@/src/components/navigation/goBack";
+import { useFormExit } from "@/src/components/navigation/leavePrompts";
 
 type PasswordValues = EndpointInput<typeof setPasswordEndpoint>["body"];
 
 export function PasswordForm({ needsCode }: { needsCode: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm<PasswordValues>({
+  const { control, formState, handleSubmit } = useForm<PasswordValues>({
     resolver: zodResolver(setPasswordEndpoint.body),
     defaultValues: { password: "", code: needsCode ? "" : undefined },
   });
@@ -27,10 +27,10 @@ export function PasswordForm({ needsCode }: { needsCode: boolean }): ReactNode {
     mutationFn: (body: PasswordValues) => callEndpoint(setPasswordEndpoint, { body }),
     onSuccess() {
       showNotice(t("profile.password.saved"));
-      goBack();
       void queryClient.invalidateQueries({ queryKey: accountQuery.queryKey });
     },
   });
+  useFormExit({ isDirty: formState.isDirty, isSaved: submission.isSuccess });
   const submitForm = handleSubmit((values) => submission.mutate(values));
 
   return (

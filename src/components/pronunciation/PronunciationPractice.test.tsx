@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
 import { openSettings } from "expo-linking";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState } from "react-native";
 import { deleteRecording } from "@/src/recording/recordingFile";
 import { scoreRecording } from "@/src/recording/scoreRecording";
 import { renderScreen } from "@/test/screens/renderScreen";
@@ -157,6 +157,30 @@ describe("with the microphone granted", () => {
       true,
       false,
     ]);
+  });
+
+  it("interrupts other apps' audio while recording", async () => {
+    await fireRecordButton("pressIn");
+    expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ interruptionMode: "doNotMix" }),
+    );
+    await fireRecordButton("pressOut");
+  });
+
+  it("resets the recorder when the microphone is busy", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    mockRecorder.record.mockImplementationOnce(() => {
+      throw new Error("start failed");
+    });
+    await holdRecordButton();
+    expect(mockRecorder.stop).toHaveBeenCalledTimes(1);
+  });
+
+  it("announces the score to a screen reader", async () => {
+    await holdRecordButton();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/95$/),
+    );
   });
 
   it("retries a failed upload with the same recording", async () => {

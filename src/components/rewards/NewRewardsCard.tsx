@@ -8,6 +8,7 @@ import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/src/components/kit/AppText";
 import { Row } from "@/src/components/kit/Layout";
 import { Card } from "@/src/components/kit/Surface";
+import { useAnnouncement } from "@/src/components/kit/useAnnouncement";
 import { Mascot } from "@/src/components/mascots/Mascot";
 import { recordFact, showStorageFailure } from "@/src/sync/recordFact";
 import { useSyncStore } from "@/src/sync/syncSession";
@@ -20,6 +21,10 @@ function Celebration(): ReactNode {
   const styles = useStyles();
   const newRewards = useSyncStore(useShallow((store) => listNewRewards(store.learnerState)));
   const [shownRewards, setShownRewards] = useState<Reward[]>([]);
+  const title = shownRewards.some(isRank)
+    ? t("rewards.newRank")
+    : t("rewards.newBadge", { count: shownRewards.length });
+  useAnnouncement(shownRewards.length > 0 ? title : null);
 
   // The celebration is a fact, so it is not repeated on another device either.
   useEffect(() => {
@@ -32,12 +37,10 @@ function Celebration(): ReactNode {
 
   if (shownRewards.length === 0) return null;
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card role="status" style={styles.card}>
       <Row justify="space-between">
         <AppText variant="cardTitle" role="heading">
-          {shownRewards.some(isRank)
-            ? t("rewards.newRank")
-            : t("rewards.newBadge", { count: shownRewards.length })}
+          {title}
         </AppText>
         <Mascot name="mango" pose="celebrating" size={56} />
       </Row>

@@ -11,6 +11,7 @@ import { Button } from "@/src/components/kit/Button";
 import { FormTextField } from "@/src/components/kit/FormTextField";
 import { Row } from "@/src/components/kit/Layout";
 import { showNotice } from "@/src/components/kit/Notice";
+import { useAndroidBackHandler } from "@/src/components/navigation/useAndroidBackHandler";
 import { requestSignInCode, signIn } from "@/src/session/session";
 import { SignInError } from "./SignInError";
 
@@ -33,6 +34,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
     onMutate: () => submission.reset(),
     onSuccess: () => showNotice(t("welcome.codeResent")),
   });
+  useAndroidBackHandler(onChangeEmail);
   const submitForm = handleSubmit(({ code }) => submission.mutate(code));
 
   return (

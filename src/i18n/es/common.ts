@@ -4,6 +4,7 @@ export const common = {
   cancel: "Cancelar",
   close: "Cerrar",
   continue: "Continuar",
+  leave: "Salir",
   retry: "Reintentar",
   save: "Guardar",
   loading: "Cargando…",
@@ -13,6 +14,7 @@ export const common = {
   level: "HSK {{levelId}}",
   percent: "{{percent}}%",
   blank: "hueco",
+  discardPrompt: { title: "¿Salir sin guardar?", message: "Se perderá lo que escribiste." },
   notFound: {
     title: "Esta página no existe",
     message: "Puede que el enlace esté incompleto o que la página se haya movido.",

@@ -12,6 +12,7 @@ export const exam = {
   passScore: "Nota para aprobar",
   sections: SECTION_TITLES,
   questionCount: "{{count}} preguntas",
+  leaveTitle: "¿Salir del examen?",
   clockNote: "Si sales, tus respuestas se guardan, pero el reloj sigue corriendo.",
   start: "Empezar el examen",
   resume: "Continuar el examen",

@@ -12,6 +12,7 @@ import { subscribeToDeviceEvents } from "@/src/api/deviceEvents";
 import { queryClient } from "@/src/api/queryClient";
 import { restoreTokens, useTokenState } from "@/src/api/tokens";
 import { NoticeHost } from "@/src/components/kit/Notice";
+import { WindowOverlay } from "@/src/components/kit/WindowOverlay";
 import { i18n } from "@/src/i18n/i18n";
 import { AppThemeProvider } from "@/src/theme/AppThemeProvider";
 import { RootNavigator } from "./RootNavigator";
@@ -27,7 +28,11 @@ export function RootLayout(): ReactNode {
   const isReady = canDrawText && areTokensRestored;
 
   useEffect(() => {
-    void restoreTokens();
+    restoreTokens().catch((error: unknown) => {
+      // An unreadable keychain leads to Welcome, not to a splash screen that never hides.
+      console.warn("Reading the stored tokens failed", error);
+      useTokenState.setState({ isRestored: true });
+    });
   }, []);
 
   useEffect(() => {
@@ -41,7 +46,9 @@ export function RootLayout(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider>
             <RootNavigator />
-            <NoticeHost />
+            <WindowOverlay>
+              <NoticeHost />
+            </WindowOverlay>
           </AppThemeProvider>
         </QueryClientProvider>
       </I18nextProvider>

@@ -14,13 +14,13 @@ import { showNotice } from "@/src/components/kit/Notice";
 import { Screen } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
 import { TopBar } from "@/src/components/kit/TopBar";
-import { goBack } from "@/src/components/navigation/goBack";
+import { useFormExit } from "@/src/components/navigation/leavePrompts";
 import { IdentityFields, type ProfileValues } from "@/src/components/onboarding/IdentityFields";
 
 export function IdentityScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { control, handleSubmit } = useForm<ProfileValues>({
+  const { control, formState, handleSubmit } = useForm<ProfileValues>({
     resolver: zodResolver(profileSchema),
     defaultValues: {
       displayName: user.displayName ?? "",
@@ -32,10 +32,10 @@ export function IdentityScreen(): ReactNode {
     mutationFn: updateAccount,
     onSuccess() {
       showNotice(t("profile.identity.saved"));
-      goBack();
       void invalidateLeaderboards();
     },
   });
+  useFormExit({ isDirty: formState.isDirty, isSaved: submission.isSuccess });
 
   const footer = (
     <>

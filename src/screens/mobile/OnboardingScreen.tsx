@@ -16,6 +16,7 @@ import { ScreenBody, ScreenFrame } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
 import { TopBar } from "@/src/components/kit/TopBar";
 import { Mascot } from "@/src/components/mascots/Mascot";
+import { useAndroidBackHandler } from "@/src/components/navigation/useAndroidBackHandler";
 import { IdentityFields, type ProfileValues } from "@/src/components/onboarding/IdentityFields";
 import { StartLevelField } from "@/src/components/onboarding/StartLevelField";
 import { ScriptChoices } from "@/src/components/preferences/ScriptChoices";
@@ -50,6 +51,7 @@ export function OnboardingScreen(): ReactNode {
     isLastPage ? submission.mutate(profile) : setPageIndex(pageIndex + 1),
   );
   const goBackward = (): void => (pageIndex === 0 ? void signOut() : setPageIndex(pageIndex - 1));
+  useAndroidBackHandler(pageIndex > 0 ? goBackward : null);
 
   const header = (
     <TopBar onExit={goBackward}>

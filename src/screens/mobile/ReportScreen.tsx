@@ -23,12 +23,12 @@ import { showNotice } from "@/src/components/kit/Notice";
 import { Screen } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
 import { TopBar } from "@/src/components/kit/TopBar";
-import { goBack } from "@/src/components/navigation/goBack";
+import { useFormExit } from "@/src/components/navigation/leavePrompts";
 
 export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
   const subject = reportSubjectSchema.safeParse(useLocalSearchParams()).data;
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(reportDetailsSchema),
     defaultValues: { comment: "" },
   });
@@ -38,8 +38,8 @@ export function ReportScreen(): ReactNode {
       callEndpoint(createReportEndpoint, { body: { ...subject, ...details } }),
     onSuccess: () => showNotice(t("report.sent")),
   });
-  // A callback of `mutate` is skipped once the screen is closed, so this never closes the lesson.
-  const submitForm = handleSubmit((details) => submission.mutate(details, { onSuccess: goBack }));
+  useFormExit({ isDirty: formState.dirtyFields.comment === true, isSaved: submission.isSuccess });
+  const submitForm = handleSubmit((details) => submission.mutate(details));
 
   const footer = (
     <>

@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "@/src/components/kit/Screen";
+import { StatusCard } from "@/src/components/kit/StatusCard";
+
+/** The root error boundary. Without one, a render error terminates a release build. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen width="form" isCentered>
+      <StatusCard
+        icon="alert-circle-outline"
+        title={t("common.loadFailedTitle")}
+        message={t("common.unknownError")}
+        action={{ label: t("common.retry"), onPress: retry }}
+      />
+    </Screen>
+  );
+}
