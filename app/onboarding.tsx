@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from "@/src/screens/mobile/OnboardingScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("OnboardingScreen");

@@ -1,1 +1,3 @@
-export { BadgesScreen as default } from "@/src/screens/mobile/BadgesScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("BadgesScreen");

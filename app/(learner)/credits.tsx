@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from "@/src/screens/mobile/CreditsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("CreditsScreen");

@@ -1,1 +1,3 @@
-export { DictionaryScreen as default } from "@/src/screens/mobile/DictionaryScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("DictionaryScreen");

@@ -1,1 +1,3 @@
-export { DownloadsScreen as default } from "@/src/screens/mobile/DownloadsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("DownloadsScreen");

@@ -1,1 +1,3 @@
-export { LessonRankingScreen as default } from "@/src/screens/mobile/LessonRankingScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("LessonRankingScreen");

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from "@/src/screens/mobile/PaywallScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("PaywallScreen");

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from "@/src/screens/mobile/ReportScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("ReportScreen");

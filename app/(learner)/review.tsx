@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from "@/src/screens/mobile/ReviewScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("ReviewScreen");

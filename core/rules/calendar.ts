@@ -1,6 +1,7 @@
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+import { formatISO } from "date-fns/formatISO";
 
 // A date is an ISO string (`2027-01-08`) here, so dates sort and compare as strings.
 
@@ -14,7 +15,8 @@ export function resolveTimeZone(timeZone: string): string | null {
 }
 
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, "yyyy-MM-dd");
+  // Not `formatInTimeZone`, which imports all of date-fns into the app's bundle.
+  return formatISO(toZonedTime(instant, timeZone), { representation: "date" });
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {

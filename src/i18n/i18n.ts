@@ -1,8 +1,7 @@
 import { createInstance } from "i18next";
-// Hermes lacks Intl.PluralRules, which i18next needs.
-import "intl-pluralrules";
 import { initReactI18next } from "react-i18next";
 import type { consoleTranslation } from "./consoleTranslation";
+import "./pluralRules";
 import { translation } from "./translation";
 
 declare module "i18next" {

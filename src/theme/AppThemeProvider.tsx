@@ -2,8 +2,8 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "@react-navigation/native
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { Appearance, Platform } from "react-native";
 import { usePreferences } from "@/src/settings/preferences";
+import { setColorScheme } from "./setColorScheme";
 import { useColors, useIsDarkTheme } from "./useTheme";
 
 /** Carries the theme to what the app does not draw itself: navigation, status bar, native pickers. */
@@ -17,8 +17,7 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   }, [page]);
 
   useEffect(() => {
-    if (Platform.OS !== "web")
-      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+    setColorScheme(theme);
   }, [theme]);
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -1,1 +1,3 @@
-export { CourseScreen as default } from "@/src/screens/mobile/CourseScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("CourseScreen");

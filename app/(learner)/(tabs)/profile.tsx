@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from "@/src/screens/mobile/ProfileScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("ProfileScreen");

@@ -1,1 +1,3 @@
-export { LeaderboardScreen as default } from "@/src/screens/mobile/LeaderboardScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("LeaderboardScreen");

@@ -1,1 +1,3 @@
-export { DiplomaScreen as default } from "@/src/screens/mobile/DiplomaScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("DiplomaScreen");

@@ -1,1 +1,3 @@
-export { ExamScreen as default } from "@/src/screens/mobile/ExamScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("ExamScreen");

@@ -1,1 +1,3 @@
-export { LessonScreen as default } from "@/src/screens/mobile/LessonScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("LessonScreen");

@@ -1,1 +1,3 @@
-export { PhoneticsScreen as default } from "@/src/screens/mobile/PhoneticsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("PhoneticsScreen");

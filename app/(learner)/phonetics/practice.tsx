@@ -1,1 +1,3 @@
-export { TonePracticeScreen as default } from "@/src/screens/mobile/TonePracticeScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("TonePracticeScreen");

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from "@/src/screens/mobile/DeleteAccountScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("DeleteAccountScreen");

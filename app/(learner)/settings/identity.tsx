@@ -1,1 +1,3 @@
-export { IdentityScreen as default } from "@/src/screens/mobile/IdentityScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("IdentityScreen");

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@/src/screens/mobile/SettingsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("SettingsScreen");

@@ -1,1 +1,3 @@
-export { PasswordScreen as default } from "@/src/screens/mobile/PasswordScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("PasswordScreen");

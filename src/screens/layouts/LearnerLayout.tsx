@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 import { Platform } from "react-native";
 import { useReviewDownloads } from "@/src/downloads/useReviewDownloads";
+import { useSecondaryScreensDownload } from "@/src/screens/chunks/getSecondaryScreen";
 import { useEntitlementRefresh } from "@/src/subscription/useEntitlementRefresh";
 
 const SHEET_OPTIONS = { presentation: "transparentModal", animation: "fade" } as const;
@@ -29,6 +30,7 @@ const getScreenOptions: ComponentProps<typeof Stack>["screenOptions"] = ({ route
 };
 
 export function LearnerLayout(): ReactNode {
+  useSecondaryScreensDownload();
   useReviewDownloads();
   useEntitlementRefresh();
   return (

@@ -1,25 +1,10 @@
-import { queryOptions, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { QueryView } from "@/src/components/kit/QueryView";
-import { Screen } from "@/src/components/kit/Screen";
+import { ChunkView, createChunkQuery } from "@/src/screens/chunks/ChunkView";
 
-// The dynamic import makes a separate chunk. Unlike `lazy`, a query can retry a failed download.
-const consoleModuleQuery = queryOptions({
-  queryKey: ["consoleModule"],
-  queryFn: () => import("./ConsoleRouter"),
-  persister: undefined,
-  staleTime: "static",
-});
+const consoleQuery = createChunkQuery("console", () => import("./ConsoleRouter"));
 
 export function ConsoleScreen(): ReactNode {
-  const query = useQuery(consoleModuleQuery);
-  if (!query.data) {
-    return (
-      <Screen width="form" isCentered>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  const { ConsoleRouter } = query.data;
-  return <ConsoleRouter />;
+  return (
+    <ChunkView chunkQuery={consoleQuery}>{({ ConsoleRouter }) => <ConsoleRouter />}</ChunkView>
+  );
 }

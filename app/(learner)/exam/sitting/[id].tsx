@@ -1,1 +1,3 @@
-export { ExamSittingScreen as default } from "@/src/screens/mobile/ExamSittingScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("ExamSittingScreen");

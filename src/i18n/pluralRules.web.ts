@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, so they download no polyfill.
+export {};
