@@ -18,6 +18,7 @@ export const SHADOWS = {
 export const MIN_TARGET_SIZE = 44;
 export const BUTTON_HEIGHT = 46;
 
+export const LARGE_TEXT_MIN_FONT_SCALE = 1.15;
 export const WIDE_LAYOUT_MIN_WIDTH = 960;
 export const CONTENT_WIDTHS = { form: 492, column: 720, wide: 1320 } as const;
 export type ContentWidth = keyof typeof CONTENT_WIDTHS;

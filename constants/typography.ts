@@ -28,3 +28,15 @@ export const TEXT_STYLES = {
   },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/**
+ * The limit of the phone's text size setting for text of `fontSize`. As in the systems' own type
+ * scales, text up to 16 doubles and larger text grows less: 24 becomes 36, and 32 becomes 40.
+ */
+export function getMaxFontScale(fontSize: number): number {
+  const maxFontSize = 24 + fontSize / 2;
+  return Math.min(Math.max(maxFontSize / fontSize, 1), 2);
+}
+
+/** The limit in the top bar and the tab bar, whose height stays fixed. */
+export const BAR_MAX_FONT_SCALE = 1.2;

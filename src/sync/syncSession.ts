@@ -18,7 +18,7 @@ interface SyncSession {
   scheduler: SyncScheduler;
 }
 
-interface SyncStore {
+export interface SyncStore {
   /** Null while nobody is signed in. */
   session: SyncSession | null;
   learnerState: LearnerState;

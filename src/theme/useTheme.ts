@@ -1,6 +1,6 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "@/constants/colors";
-import { WIDE_LAYOUT_MIN_WIDTH } from "@/constants/layout";
+import { LARGE_TEXT_MIN_FONT_SCALE, WIDE_LAYOUT_MIN_WIDTH } from "@/constants/layout";
 import { usePreferences } from "@/src/settings/preferences";
 
 export function useIsDarkTheme(): boolean {
@@ -15,6 +15,10 @@ export function useColors(): Colors {
 
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+}
+
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_MIN_FONT_SCALE;
 }
 
 /** Builds a StyleSheet per theme, and returns a hook that picks the current one. */

@@ -1,5 +1,5 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
-import { test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 import { Pool } from "pg";
 import {
   signUpLearner,
@@ -21,6 +21,15 @@ interface TestFixtures {
 interface WorkerFixtures {
   /** The server's database, which all tests of a run share. */
   database: Pool;
+}
+
+/** The app does this when another user signs in, and the `signIn` fixture bypasses the app. */
+async function clearQueryCache(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    for (const { name = "" } of await indexedDB.databases()) {
+      if (name.includes("query-cache")) indexedDB.deleteDatabase(name);
+    }
+  });
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -51,6 +60,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     provide(async (options) => {
       const learner = await createLearner(options);
       await storeTokens(page, learner.tokens);
+      await clearQueryCache(page);
       return learner;
     }),
 });

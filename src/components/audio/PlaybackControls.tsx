@@ -19,7 +19,7 @@ export function PlaybackControls({
   const { t } = useTranslation();
   return (
     <Column gap="small">
-      <Row>
+      <Row wraps>
         <Button
           variant="secondary"
           icon={playback.isPlaying ? "volume-high" : "volume-high-outline"}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/theme/useTheme";
+import { LINE_HEIGHT_RATIO } from "./getSizeProps";
 import { groupTokens, type PositionedToken } from "./groupTokens";
 import { HanziRun } from "./HanziRun";
 import { ReadingRun } from "./ReadingRun";
@@ -13,7 +14,6 @@ const FONT_SIZES = {
   large: { hanzi: 36, reading: 18, loneReading: 28 },
   huge: { hanzi: 54, reading: 24, loneReading: 40 },
 };
-const LINE_HEIGHT_RATIO = 1.35;
 
 export type ChineseTextSize = keyof typeof FONT_SIZES;
 
@@ -73,16 +73,10 @@ export function ChineseText({
             canLookUp={canLookUp}
             hidesTones={hidesTones}
             activeSyllableIndex={(activeSyllableIndex ?? -1) - firstSyllableIndex}
-            style={{ fontSize: readingSize, lineHeight: readingSize * LINE_HEIGHT_RATIO }}
+            fontSize={readingSize}
           />
         )}
-        {showsHanzi && (
-          <HanziRun
-            token={token}
-            canLookUp={canLookUp}
-            style={{ fontSize: sizes.hanzi, lineHeight: hanziLineHeight }}
-          />
-        )}
+        {showsHanzi && <HanziRun token={token} canLookUp={canLookUp} fontSize={sizes.hanzi} />}
       </View>
     );
   };

@@ -6,16 +6,18 @@ import { Text, type TextStyle } from "react-native";
 import { HANZI_FONT_FAMILIES } from "@/constants/typography";
 import { usePreferences } from "@/src/settings/preferences";
 import { useColors } from "@/src/theme/useTheme";
+import { getSizeProps } from "./getSizeProps";
 
 interface HanziRunProps {
   token: Token;
   canLookUp: boolean;
-  style?: TextStyle;
+  fontSize?: number;
 }
 
 /** One word's characters in the current script. Each opens the word's dictionary card. */
-export function HanziRun({ token, canLookUp, style }: HanziRunProps): ReactNode {
+export function HanziRun({ token, canLookUp, fontSize }: HanziRunProps): ReactNode {
   const colors = useColors();
+  const { style, maxFontSizeMultiplier } = getSizeProps(fontSize);
   const script = usePreferences((preferences) => preferences.script);
   const textStyle: TextStyle = {
     fontFamily: HANZI_FONT_FAMILIES[script],
@@ -32,7 +34,11 @@ export function HanziRun({ token, canLookUp, style }: HanziRunProps): ReactNode 
     });
 
   return (
-    <Text accessibilityLanguage="zh" style={[textStyle, style]}>
+    <Text
+      accessibilityLanguage="zh"
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[textStyle, style]}
+    >
       {canLookUp && !isPunctuation(token)
         ? [...token[script]].map((character, characterIndex) => (
             <Text key={characterIndex} role="link" onPress={() => openDictionary(characterIndex)}>

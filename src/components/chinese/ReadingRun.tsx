@@ -4,11 +4,12 @@ import { formatZhuyinSyllable } from "@tonada/core/chinese/zhuyin";
 import type { Token } from "@tonada/core/contract/text";
 import { router } from "expo-router";
 import { Fragment, type ReactNode } from "react";
-import { StyleSheet, Text, type TextStyle } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { FONT_FACES } from "@/constants/latinFonts";
 import { HANZI_FONT_FAMILIES } from "@/constants/typography";
 import { usePreferences } from "@/src/settings/preferences";
 import { useColors } from "@/src/theme/useTheme";
+import { getSizeProps } from "./getSizeProps";
 
 interface ReadingRunProps {
   token: Token;
@@ -16,7 +17,7 @@ interface ReadingRunProps {
   hidesTones?: boolean;
   /** Counted from the token's first syllable. */
   activeSyllableIndex?: number;
-  style?: TextStyle;
+  fontSize?: number;
 }
 
 function openPhonetics({ base, tone }: Syllable): void {
@@ -29,9 +30,10 @@ export function ReadingRun({
   canLookUp,
   hidesTones,
   activeSyllableIndex,
-  style,
+  fontSize,
 }: ReadingRunProps): ReactNode {
   const colors = useColors();
+  const { style, maxFontSizeMultiplier } = getSizeProps(fontSize);
   const phonetic = usePreferences((preferences) => preferences.phonetic);
 
   // The unmarked tone is the neutral one in pinyin and the first one in zhuyin.
@@ -41,7 +43,10 @@ export function ReadingRun({
       : formatZhuyinSyllable(hidesTones ? { ...syllable, tone: 1 } : syllable);
 
   return (
-    <Text style={[styles[phonetic], { color: colors.label }, style]}>
+    <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[styles[phonetic], { color: colors.label }, style]}
+    >
       {parseSyllables(token.pinyinNumbered).map((syllable, index) => {
         const color = hidesTones ? colors.heading : colors[`tone${syllable.tone}`];
         const isActive = index === activeSyllableIndex;

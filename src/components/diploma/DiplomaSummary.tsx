@@ -31,7 +31,7 @@ export function DiplomaSummary({ diploma }: { diploma: Diploma }): ReactNode {
           {t("diploma.dateAndSerial", { date: formatLongDate(diploma.issuedAt), serial })}
         </AppText>
       </Column>
-      <Row align="stretch">
+      <Row align="stretch" wraps>
         <StatTile value={diploma.examScore} label={t("diploma.examScore")} />
         <StatTile value={diploma.average} label={t("diploma.average")} />
       </Row>

@@ -17,16 +17,14 @@ export function ExamFormatCard({ levelId }: { levelId: number }): ReactNode {
         <AppText variant="innerTitle">{t("exam.title", { levelId })}</AppText>
         <AppText variant="small">{t("exam.description")}</AppText>
       </Column>
-      <Row align="stretch">
+      <Row align="stretch" wraps>
         <StatTile value={format.durationMinutes} label={t("exam.minutes")} />
         <StatTile value={EXAM_PASS_SCORE} label={t("exam.passScore")} />
       </Row>
       <Panel>
         {[...countQuestionsBySection(format)].map(([section, count]) => (
-          <Row key={section}>
-            <Column grows>
-              <AppText variant="strong">{t(`exam.sections.${section}`)}</AppText>
-            </Column>
+          <Row key={section} gap="tight" justify="space-between" wraps>
+            <AppText variant="strong">{t(`exam.sections.${section}`)}</AppText>
             <AppText variant="small">{t("exam.questionCount", { count })}</AppText>
           </Row>
         ))}

@@ -21,7 +21,7 @@ function SectionScoreRow({ section, ...counts }: SectionScore): ReactNode {
     <Column gap="tight">
       <AppText variant="strong">{title}</AppText>
       <ProgressBar fraction={counts.score / 100} accessibilityLabel={title} />
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <AppText variant="small">{t("exam.result.correctCount", counts)}</AppText>
         <AppText variant="strong">{t("exam.result.sectionScore", counts)}</AppText>
       </Row>

@@ -2,6 +2,7 @@ import { secondsInMinute } from "date-fns/constants";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { BAR_MAX_FONT_SCALE } from "@/constants/typography";
 import { AppText } from "@/src/components/kit/AppText";
 import { Icon } from "@/src/components/kit/Icon";
 import { Row } from "@/src/components/kit/Layout";
@@ -24,7 +25,12 @@ export function ExamTimer({ deadlineMs }: { deadlineMs: number }): ReactNode {
       aria-label={t("exam.remainingTime", { time })}
     >
       <Icon name="time-outline" size={16} color={color} />
-      <AppText variant="strong" color={color} style={styles.time}>
+      <AppText
+        variant="strong"
+        color={color}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.time}
+      >
         {time}
       </AppText>
     </Row>

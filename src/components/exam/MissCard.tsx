@@ -39,11 +39,13 @@ export function MissCard({ levelId, miss, answer }: MissCardProps): ReactNode {
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Row>
-          <Column gap="tight" grows>
-            <AppText variant="strong">{title}</AppText>
-            <AppText variant="caption">{t(`exam.sections.${miss.section}`)}</AppText>
-          </Column>
-          {!isAnswerComplete(miss, answer) && <Tag label={t("exam.result.unanswered")} />}
+          <Row justify="space-between" grows wraps>
+            <Column gap="tight" shrinks>
+              <AppText variant="strong">{title}</AppText>
+              <AppText variant="caption">{t(`exam.sections.${miss.section}`)}</AppText>
+            </Column>
+            {!isAnswerComplete(miss, answer) && <Tag label={t("exam.result.unanswered")} />}
+          </Row>
           <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />
         </Row>
       </SinkingPressable>

@@ -31,7 +31,7 @@ export function QuestionPage({
   const { t } = useTranslation();
   const number = questionIndex + 1;
   const footer = (
-    <Row>
+    <Row wraps>
       <IconButton
         icon="chevron-back"
         accessibilityLabel={t("exam.previous")}
@@ -52,7 +52,7 @@ export function QuestionPage({
   );
   return (
     <ScreenBody footer={footer}>
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <AppText variant="label">{t(`exam.sections.${section}`)}</AppText>
         <AppText variant="caption">{t("exam.position", { number, total: questionCount })}</AppText>
       </Row>

@@ -86,7 +86,9 @@ export function ItemContentView(props: ItemContentViewProps): ReactNode {
       return (
         <Column gap="tight" align="center">
           <ToneShape tone={content.tone} width={28} />
-          <AppText variant="strong">{t(`common.tones.tone${content.tone}`)}</AppText>
+          <AppText variant="strong" isCentered>
+            {t(`common.tones.tone${content.tone}`)}
+          </AppText>
         </Column>
       );
     case "strokes":

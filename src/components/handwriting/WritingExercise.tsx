@@ -62,7 +62,7 @@ export function WritingExercise({
   };
 
   const helpButtons = (
-    <Row>
+    <Row wraps>
       <Button
         variant="secondary"
         icon={isOrderPlaying ? "stop-outline" : "play-outline"}

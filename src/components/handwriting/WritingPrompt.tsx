@@ -25,7 +25,7 @@ export function WritingPrompt({ step, stage, showsHanzi }: WritingPromptProps): 
 
   return (
     <Column gap="tight">
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <AppText variant="label">{t(`handwriting.stages.${stage}`)}</AppText>
         {characterCount > 1 && (
           <AppText variant="caption">

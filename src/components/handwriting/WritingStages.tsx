@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/src/components/kit/Button";
 import { Column, Row } from "@/src/components/kit/Layout";
 import { ScreenBody } from "@/src/components/kit/Screen";
+import { useHasLargeText } from "@/src/theme/useTheme";
 import { CharacterNotes, hasCharacterNotes } from "./CharacterNotes";
 import { NEXT_STAGES, type WritingStage } from "./stages";
 import { StrokeOrderView } from "./StrokeOrderView";
@@ -23,6 +24,7 @@ interface WritingStagesProps {
 /** Introduces a character, then offers each harder stage after the one before. The best one counts. */
 export function WritingStages({ step, character, onDone }: WritingStagesProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [showsIntroduction, setShowsIntroduction] = useState(
     !step.fromMemory && hasCharacterNotes(step),
   );
@@ -55,12 +57,13 @@ export function WritingStages({ step, character, onDone }: WritingStagesProps): 
       setStage(newStage);
     };
     return (
-      <Row>
+      <Row wraps>
         {nextStage && (
           <Button
             variant="secondary"
             label={t(`handwriting.startStage.${nextStage}`)}
             onPress={() => startStage(nextStage)}
+            grows={hasLargeText}
           />
         )}
         <Button label={t("common.continue")} onPress={() => onDone(bestResults)} grows />

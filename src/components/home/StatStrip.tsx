@@ -42,7 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
   strip: {
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: 0,
+    columnGap: 0,
     paddingHorizontal: 0,
     paddingVertical: GAPS.card,
   },

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/colors";
-import { TEXT_STYLES, type TextVariant } from "@/constants/typography";
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from "@/constants/typography";
 import { useColors } from "@/src/theme/useTheme";
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
@@ -29,6 +29,7 @@ export function AppText({
   return (
     <Text
       role={isTitle ? "heading" : undefined}
+      maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES[variant].fontSize)}
       {...textProps}
       style={[
         styles.base,

@@ -5,6 +5,7 @@ import { useColors } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { SinkingPressable } from "./SinkingPressable";
+import { useGrowStyle } from "./useGrowStyle";
 
 const TEXT_COLORS = { primary: "onPrimary", secondary: "heading", danger: "danger" } as const;
 
@@ -16,7 +17,7 @@ export interface ButtonProps {
   accessibilityLabel?: string;
   isDisabled?: boolean;
   isBusy?: boolean;
-  /** For equal buttons in a row. */
+  /** For equal buttons in a `Row` that `wraps`. */
   grows?: boolean;
 }
 
@@ -31,6 +32,7 @@ export function Button({
   grows,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const growStyle = useGrowStyle();
   const color = TEXT_COLORS[variant];
   return (
     <SinkingPressable
@@ -39,7 +41,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, grows && styles.grows, isDisabled && styles.disabled]}
+      style={[styles.button, grows && growStyle, isDisabled && styles.disabled]}
     >
       {isBusy && <ActivityIndicator size="small" color={colors[color]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={18} color={color} />}
@@ -53,12 +55,12 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: BUTTON_HEIGHT,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: GAPS.small,
     paddingHorizontal: PADDINGS.panel,
     paddingVertical: GAPS.small,
   },
-  grows: { flex: 1 },
   disabled: { opacity: 0.45 },
 });

@@ -8,6 +8,8 @@ export interface LayoutProps extends ViewProps {
   justify?: ViewStyle["justifyContent"];
   /** Takes an equal share of the parent's free space. */
   grows?: boolean;
+  /** Lets its text wrap when it is wider than the parent row. */
+  shrinks?: boolean;
 }
 
 export function Column({
@@ -15,11 +17,17 @@ export function Column({
   align,
   justify,
   grows,
+  shrinks,
   style,
   ...viewProps
 }: LayoutProps): ReactNode {
   const layout = { gap: GAPS[gap], alignItems: align, justifyContent: justify };
-  return <View {...viewProps} style={[layout, grows && styles.grows, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[layout, grows && styles.grows, shrinks && styles.shrinks, style]}
+    />
+  );
 }
 
 export function Row({
@@ -39,6 +47,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   grows: { flex: 1, minWidth: 0 },
+  shrinks: { flexShrink: 1 },
   row: { flexDirection: "row" },
   wraps: { flexWrap: "wrap" },
 });

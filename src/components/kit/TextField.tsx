@@ -2,10 +2,13 @@ import type { ReactNode } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { PADDINGS, RADII } from "@/constants/layout";
 import { FONT_FACES } from "@/constants/latinFonts";
+import { getMaxFontScale } from "@/constants/typography";
 import { createThemedStyles, useColors } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
 import { ErrorText } from "./ErrorText";
 import { Column } from "./Layout";
+
+const FONT_SIZE = 16;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -26,6 +29,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.label}
+        maxFontSizeMultiplier={getMaxFontScale(FONT_SIZE)}
         {...inputProps}
         style={[
           styles.input,
@@ -42,7 +46,7 @@ export function TextField({
 const useStyles = createThemedStyles((colors) => ({
   input: {
     ...FONT_FACES.regular,
-    fontSize: 16,
+    fontSize: FONT_SIZE,
     color: colors.heading,
     backgroundColor: colors.page,
     borderColor: colors.border,

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GAPS } from "@/constants/layout";
+import { BAR_MAX_FONT_SCALE } from "@/constants/typography";
 import { ScriptSwitches } from "@/src/components/chinese/ScriptSwitches";
 import { goBack } from "@/src/components/navigation/goBack";
 import { AppText } from "./AppText";
@@ -35,7 +36,13 @@ export function TopBar({
       />
       <Column gap="tight" grows>
         {title !== undefined && (
-          <AppText variant="cardTitle" role="heading" numberOfLines={1} isCentered>
+          <AppText
+            variant="cardTitle"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            isCentered
+          >
             {title}
           </AppText>
         )}

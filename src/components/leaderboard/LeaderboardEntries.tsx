@@ -33,10 +33,10 @@ function EntryRow({ entry, score }: { entry: LeaderboardEntry; score: string }):
         </AppText>
       </View>
       <Column gap="tight" grows>
-        <AppText variant="strong" numberOfLines={1}>
+        <AppText variant="strong" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="small" numberOfLines={1}>
+        <AppText variant="small" numberOfLines={2}>
           {details}
         </AppText>
       </Column>

@@ -67,7 +67,7 @@ export function LessonSummary({ run, wasDoneBefore, onRepeat }: LessonSummaryPro
             {t("lesson.summary.failedMessage", { passScore: LESSON_PASS_SCORE })}
           </AppText>
         )}
-        <Row align="stretch">
+        <Row align="stretch" wraps>
           <StatTile label={t("lesson.summary.score")} value={score} />
           <StatTile label={t("lesson.summary.xp")} value={`+${xp}`} />
         </Row>

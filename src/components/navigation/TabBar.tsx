@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Image } from "react-native";
 import { CONTENT_WIDTHS, GAPS, PADDINGS, PAGE_INSETS, RADII } from "@/constants/layout";
+import { BAR_MAX_FONT_SCALE } from "@/constants/typography";
 import { ScriptSwitches } from "@/src/components/chinese/ScriptSwitches";
 import { AppText } from "@/src/components/kit/AppText";
 import { Row } from "@/src/components/kit/Layout";
@@ -40,7 +41,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           variant={isWide ? "strong" : "caption"}
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
           {title}
         </AppText>

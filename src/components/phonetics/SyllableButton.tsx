@@ -12,6 +12,7 @@ import { ChineseText, type ChineseTextSize } from "@/src/components/chinese/Chin
 import { Icon, type IconName } from "@/src/components/kit/Icon";
 import { Row } from "@/src/components/kit/Layout";
 import { SinkingPressable } from "@/src/components/kit/SinkingPressable";
+import { useGrowStyle } from "@/src/components/kit/useGrowStyle";
 import { usePlayback } from "@/src/media/usePlayback";
 
 interface SyllableButtonProps {
@@ -22,6 +23,7 @@ interface SyllableButtonProps {
 /** Plays a syllable's native recording, and is disabled without one. Put it in a `Row`. */
 export function SyllableButton({ syllable, size }: SyllableButtonProps): ReactNode {
   const { t } = useTranslation();
+  const growStyle = useGrowStyle();
   const { data: entry } = useQuery(getSyllableQuery(syllable.base));
   const tokens = [createPinyinToken(formatNumberedPinyin([syllable]))];
   const { plan, play, isPlaying } = usePlayback(planPlayback(tokens, entry?.recordings ?? {}));
@@ -31,7 +33,7 @@ export function SyllableButton({ syllable, size }: SyllableButtonProps): ReactNo
       aria-label={t("phonetics.play", { pinyin: formatPinyinSyllable(syllable) })}
       disabled={!plan}
       onPress={() => play()}
-      style={styles.button}
+      style={[styles.button, growStyle]}
     >
       <Row justify="center">
         <ChineseText tokens={tokens} size={size} canLookUp={false} />
@@ -44,4 +46,4 @@ export function SyllableButton({ syllable, size }: SyllableButtonProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, padding: GAPS.small } });
+const styles = StyleSheet.create({ button: { padding: GAPS.small } });

@@ -9,10 +9,12 @@ import { Button } from "@/src/components/kit/Button";
 import { Icon } from "@/src/components/kit/Icon";
 import { Column, Row } from "@/src/components/kit/Layout";
 import { Panel } from "@/src/components/kit/Surface";
+import { useHasLargeText } from "@/src/theme/useTheme";
 import { SyllableButton } from "./SyllableButton";
 
 export function TonePanel({ syllable }: { syllable: Syllable }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { base, tone } = syllable;
   const openPractice = (): void =>
     router.push({ pathname: "/phonetics/practice", params: { syllable: base, tone } });
@@ -27,7 +29,7 @@ export function TonePanel({ syllable }: { syllable: Syllable }): ReactNode {
         <ToneShape tone={tone} />
       </Row>
       <AppText variant="small">{t(`phonetics.tones.tone${tone}`)}</AppText>
-      <Row align="stretch">
+      <Row align="stretch" wraps>
         <SyllableButton syllable={syllable} />
         <Button
           variant="secondary"
@@ -37,6 +39,7 @@ export function TonePanel({ syllable }: { syllable: Syllable }): ReactNode {
             pinyin: formatPinyinSyllable(syllable),
           })}
           onPress={openPractice}
+          grows={hasLargeText}
         />
       </Row>
     </Panel>

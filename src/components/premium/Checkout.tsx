@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { getSavingPercent } from "@tonada/core/rules/plans";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { GAPS } from "@/constants/layout";
 import { AppText } from "@/src/components/kit/AppText";
 import { Button } from "@/src/components/kit/Button";
 import { ErrorText } from "@/src/components/kit/ErrorText";
@@ -9,6 +10,7 @@ import { Column } from "@/src/components/kit/Layout";
 import { ScreenBody } from "@/src/components/kit/Screen";
 import type { Billing, PlanOffer } from "@/src/subscription/Billing";
 import { purchasePlan, restorePurchase } from "@/src/subscription/checkout";
+import { createThemedStyles, useHasLargeText } from "@/src/theme/useTheme";
 import { formatPrice } from "./formatPrice";
 import { LegalLinks } from "./LegalLinks";
 import { PlanOption } from "./PlanOption";
@@ -23,6 +25,8 @@ interface CheckoutProps {
 
 export function Checkout({ billing, offers, defaultOffer, children }: CheckoutProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [selectedPlan, setSelectedPlan] = useState(defaultOffer.plan);
   const { plan, price, currencyCode, trialDays } =
     offers.find((offer) => offer.plan === selectedPlan) ?? defaultOffer;
@@ -34,8 +38,8 @@ export function Checkout({ billing, offers, defaultOffer, children }: CheckoutPr
   const hasTrial = trialDays > 0;
   const charge = t(`premium.prices.${plan}`, { price: formatPrice(price, currencyCode) });
 
-  const footer = (
-    <>
+  const purchaseSection = (
+    <Column gap="tile" style={styles.purchase}>
       <ErrorText message={checkout.data?.status === "failed" ? checkout.data.message : null} />
       <AppText variant="small" isCentered>
         {hasTrial
@@ -48,10 +52,11 @@ export function Checkout({ billing, offers, defaultOffer, children }: CheckoutPr
         isDisabled={pendingAction === "restore"}
         onPress={() => checkout.mutate("purchase")}
       />
-    </>
+    </Column>
   );
+  // With large text, a fixed footer would leave no room for the plans.
   return (
-    <ScreenBody footer={footer}>
+    <ScreenBody footer={!hasLargeText && purchaseSection}>
       {children}
       <Column gap="tile" role="radiogroup" aria-label={t("premium.plansLabel")}>
         {offers.map((offer) => (
@@ -64,6 +69,7 @@ export function Checkout({ billing, offers, defaultOffer, children }: CheckoutPr
           />
         ))}
       </Column>
+      {hasLargeText && purchaseSection}
       <Button
         variant="secondary"
         label={t("premium.restore")}
@@ -76,3 +82,7 @@ export function Checkout({ billing, offers, defaultOffer, children }: CheckoutPr
     </ScreenBody>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  purchase: { paddingTop: GAPS.small, borderTopWidth: 1, borderTopColor: colors.border },
+}));

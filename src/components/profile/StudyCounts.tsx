@@ -9,11 +9,11 @@ export function StudyCounts(): ReactNode {
   const { totals, streakDays, longestStreakDays } = useLearnerState();
   return (
     <Column gap="tile">
-      <Row align="stretch">
+      <Row align="stretch" wraps>
         <StatTile label={t("profile.counts.lessons")} value={totals.lessonCount} />
         <StatTile label={t("profile.counts.words")} value={totals.cardCount} />
       </Row>
-      <Row align="stretch">
+      <Row align="stretch" wraps>
         <StatTile
           label={t("profile.counts.streak")}
           value={t("review.interval", { count: streakDays })}

@@ -59,7 +59,7 @@ function ComparisonCard({ target, attempt, uri }: AttemptResultProps): ReactNode
         <SpokenToneNote tokens={target.tokens} />
       </Row>
       <PitchChart attempt={attempt} />
-      <Row>
+      <Row wraps>
         <Button
           variant="secondary"
           icon={userSpeech.isPlaying ? "person" : "person-outline"}

@@ -50,7 +50,7 @@ function PitchLegend({ source }: { source: PronunciationAttempt["nativePitchSour
   return (
     <Row gap="card" wraps>
       {SPEAKERS.map((speaker) => (
-        <Row key={speaker} gap="tight">
+        <Row key={speaker} shrinks gap="tight">
           <Svg width={32} height={12} aria-hidden>
             <PitchLine speaker={speaker} d="M6 6H26" />
           </Svg>

@@ -7,6 +7,7 @@ import { ScreenBody } from "@/src/components/kit/Screen";
 import type { PronunciationTarget } from "@/src/recording/scoreRecording";
 import { useMicrophonePermission } from "@/src/recording/useMicrophonePermission";
 import { useScoredRecording, type BestAttempt } from "@/src/recording/useScoredRecording";
+import { useHasLargeText } from "@/src/theme/useTheme";
 import { AttemptResult } from "./AttemptResult";
 import { MicrophoneDenied } from "./MicrophoneDenied";
 import { RecordButton } from "./RecordButton";
@@ -22,6 +23,7 @@ interface PronunciationPracticeProps {
 /** Give it a new `key` for each target, and a `RecordingsContext` for the native audio. */
 export function PronunciationPractice({ target, onDone }: PronunciationPracticeProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const { permission, requestPermission } = useMicrophonePermission();
   const recording = useScoredRecording(target);
@@ -59,14 +61,14 @@ export function PronunciationPractice({ target, onDone }: PronunciationPracticeP
   const footer = (
     <>
       {retry && <Button icon="refresh-outline" label={t("common.retry")} onPress={retry} />}
-      <Row align="stretch">
+      <Row align="stretch" wraps>
         {renderMicrophoneButton()}
         <Button
           variant={best ? "primary" : "secondary"}
           label={t(best ? "common.continue" : "pronunciation.skip")}
           isDisabled={recorder.isActive}
           onPress={() => onDone(best)}
-          grows={permission === "blocked"}
+          grows={hasLargeText || permission === "blocked"}
         />
       </Row>
     </>

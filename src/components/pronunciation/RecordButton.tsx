@@ -5,6 +5,7 @@ import { AppText } from "@/src/components/kit/AppText";
 import { Icon } from "@/src/components/kit/Icon";
 import { Row } from "@/src/components/kit/Layout";
 import { SinkingPressable } from "@/src/components/kit/SinkingPressable";
+import { useGrowStyle } from "@/src/components/kit/useGrowStyle";
 import type { Recorder } from "@/src/recording/useRecorder";
 import { createThemedStyles } from "@/src/theme/useTheme";
 
@@ -24,6 +25,7 @@ interface RecordButtonProps {
 export function RecordButton({ recorder, isRepeat, isDisabled }: RecordButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const growStyle = useGrowStyle();
   const [stopGesture, setStopGesture] = useState<"release" | "tap">("release");
   const holdEndMsRef = useRef(-Infinity);
 
@@ -65,7 +67,12 @@ export function RecordButton({ recorder, isRepeat, isDisabled }: RecordButtonPro
       onPressOut={handlePressOut}
       onPress={handlePress}
       onAccessibilityTap={toggleRecording}
-      style={[styles.button, recorder.isActive && styles.active, isDisabled && styles.disabled]}
+      style={[
+        styles.button,
+        growStyle,
+        recorder.isActive && styles.active,
+        isDisabled && styles.disabled,
+      ]}
     >
       <Row gap="small" justify="center" style={styles.content}>
         <Icon name={recorder.isActive ? "mic" : "mic-outline"} color={color} />
@@ -78,7 +85,7 @@ export function RecordButton({ recorder, isRepeat, isDisabled }: RecordButtonPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { flex: 1, minHeight: 56, paddingHorizontal: GAPS.small, userSelect: "none" },
+  button: { minHeight: 56, paddingHorizontal: GAPS.small, userSelect: "none" },
   content: { pointerEvents: "none" },
   active: { backgroundColor: colors.danger, borderColor: colors.danger },
   disabled: { opacity: 0.45 },

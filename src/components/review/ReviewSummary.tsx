@@ -53,7 +53,7 @@ export function ReviewSummary({ session, onContinue }: ReviewSummaryProps): Reac
             : nextReview.message}
         </AppText>
       </Card>
-      <Row align="stretch">
+      <Row align="stretch" wraps>
         <StatTile label={t("review.summary.cards")} value={ratedCount} />
         <StatTile label={t("review.summary.recalled")} value={t("common.percent", { percent })} />
         <StatTile label={t("review.summary.xp")} value={`+${ratedCount * XP_AMOUNTS.review}`} />

@@ -13,7 +13,7 @@ const STAGES = [
 export function StageTiles({ queue }: { queue: readonly ReviewQueueEntry[] }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row align="stretch">
+    <Row align="stretch" wraps>
       {STAGES.map(({ stage, color }) => (
         <StatTile
           key={stage}

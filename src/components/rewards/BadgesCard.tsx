@@ -16,7 +16,7 @@ export function BadgesCard(): ReactNode {
   const badgeCount = badgeCodeSchema.options.length;
   return (
     <Card>
-      <Row justify="space-between">
+      <Row justify="space-between" wraps>
         <AppText variant="cardTitle" role="heading">
           {t("rewards.badges")}
         </AppText>

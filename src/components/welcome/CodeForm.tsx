@@ -53,7 +53,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
       />
       <SignInError error={submission.error ?? resend.error} />
       <Button label={t("welcome.signIn")} isBusy={submission.isPending} onPress={submitForm} />
-      <Row>
+      <Row wraps>
         <Button
           variant="secondary"
           label={t("welcome.changeEmail")}

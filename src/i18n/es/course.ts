@@ -1,5 +1,5 @@
 export const course = {
-  progressTitle: "Tu avance en HSK {{levelId}}",
+  progressTitle: "Tu avance en HSK\u00a0{{levelId}}",
   doneLessons: "{{doneCount}} de {{lessonCount}} lecciones",
   currentLesson: "Siguiente lección",
   lessonNumber: "Lección {{order}} · {{skill}}",
@@ -11,7 +11,7 @@ export const course = {
   levelLabel: "HSK {{levelId}}: {{title}}",
   lockedLevelLabel: "HSK {{levelId}}: {{title}}. Necesita Premium",
   emptyLevel: "Este nivel todavía no tiene lecciones. Mientras tanto, abre otro.",
-  levelDoneTitle: "¡Terminaste las lecciones de HSK {{levelId}}!",
+  levelDoneTitle: "¡Terminaste las lecciones de HSK\u00a0{{levelId}}!",
   levelDoneMessage: "El examen del nivel te da el diploma. En Curso te espera el nivel siguiente.",
   lessonLabel: "Lección {{order}}: {{title}}. {{status}}",
   statuses: {

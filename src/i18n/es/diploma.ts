@@ -1,6 +1,6 @@
 export const diploma = {
   name: "Diploma",
-  title: "Diploma de HSK {{levelId}}",
+  title: "Diploma de HSK\u00a0{{levelId}}",
   listTitle: "Diplomas",
   empty: "Completa un nivel y aprueba su examen para recibir tu primer diploma.",
   dateAndSerial: "{{date}}\nN.º {{serial}}",
@@ -21,7 +21,7 @@ export const diploma = {
   create: "Crear mi diploma",
   rename: "Corregir mi nombre",
   awardedTo: "Diploma otorgado a",
-  level: "Chino mandarín, nivel HSK {{levelId}}",
+  level: "Chino mandarín, nivel HSK\u00a0{{levelId}}",
   examScore: "Examen",
   average: "Promedio",
   disclaimer: "Lo expide la escuela. No es el certificado oficial del examen HSK.",

@@ -2,7 +2,7 @@ import { SECTION_TITLES } from "@tonada/core/exams/sectionTitles";
 
 export const exam = {
   name: "Examen",
-  title: "Examen de HSK {{levelId}}",
+  title: "Examen de HSK\u00a0{{levelId}}",
   linkHint: "Hazlo cuando quieras",
   open: "Ir al examen",
   label: "Examen de la escuela",
@@ -47,7 +47,7 @@ export const exam = {
   },
   result: {
     title: "Resultado",
-    passed: "¡Aprobaste HSK {{levelId}}!",
+    passed: "¡Aprobaste HSK\u00a0{{levelId}}!",
     failed: "Esta vez no alcanzó",
     message: "Se aprueba con {{passScore}} de 100. Cuenta tu mejor nota.",
     correctCount: "Aciertos: {{correctCount}} de {{questionCount}}",

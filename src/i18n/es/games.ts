@@ -2,7 +2,7 @@ export const games = {
   retry: "Otra oportunidad",
   check: "Comprobar",
   correct: "¡Correcto!",
-  correctWithXp: "¡Correcto! +{{xp}} XP",
+  correctWithXp: "¡Correcto! +{{xp}}\u00a0XP",
   wrong: "No es así",
   marks: { selected: "Elegida", right: "Respuesta correcta", wrong: "Tu respuesta, incorrecta" },
   option: "Opción {{number}}",

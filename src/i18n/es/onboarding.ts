@@ -16,9 +16,9 @@ export const onboarding = {
       level0: "No sé nada: tonos, pinyin y trazos",
       level1: "Quiero mis primeras palabras y frases",
       level2: "Me presento y conozco unas 300 palabras",
-      level3: "Resuelvo el día a día con unas 500",
+      level3: "Resuelvo el día a día con unas 500 palabras",
       level4: "Converso con unas 1000 palabras",
-      level5: "Leo y opino con unas 2000",
+      level5: "Leo y opino con unas 2000 palabras",
     },
   },
   script: {

@@ -1,7 +1,7 @@
 export const premium = {
   name: "Premium",
   title: "Abre todo el curso",
-  levelTitle: "Sigue con HSK {{levelId}}",
+  levelTitle: "Sigue con HSK\u00a0{{levelId}}",
   benefits: {
     levels: "Todas las lecciones de HSK 2 a HSK 5",
     skills: "Su gramática, lecturas y escritura",

@@ -12,7 +12,7 @@ export const report = {
   },
   comment: "Comentario (opcional)",
   commentPlaceholder: "¿Cómo debería ser?",
-  hint: "El equipo de la escuela verá tu aviso, tu nombre y la tarjeta en la que estabas.",
+  hint: "El equipo de la escuela verá tu aviso, tu nombre y la pantalla en la que estabas.",
   send: "Enviar el aviso",
   sent: "Gracias. La escuela lo revisará.",
 } as const;

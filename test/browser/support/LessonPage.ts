@@ -49,7 +49,7 @@ export class LessonPage {
   }
 
   /** Leaves the verdict on screen. */
-  async answerItem(item: GameItem, answer: Answer = listAcceptedAnswers(item)[0]) {
+  async answerItem(item: GameItem, answer: Answer = listAcceptedAnswers(item)[0]!) {
     const prefix = item.kind === "choice" ? "option" : "tile";
     for (const index of answer) await this.page.getByTestId(`${prefix}-${index}`).click();
     if (item.kind === "order") await this.getButton("Comprobar").click();
@@ -64,11 +64,11 @@ export class LessonPage {
 
   /** Does the current task without a mistake, but skips speech. */
   async completeTask() {
-    const task = this.tasks[this.taskIndex];
+    const task = this.tasks[this.taskIndex]!;
     if (task.kind === "pronunciation") return this.goToNextTask("Omitir");
     if (task.kind === "item") await this.answerItem(task.item);
     if (task.kind === "handwriting") {
-      for (const stroke of this.characters.get(task.id).strokes)
+      for (const stroke of this.characters.get(task.id)!.strokes)
         await drawStroke(this.page, stroke.medianPoints);
     }
     if (task.kind === "compose") await this.getButton("Ver una respuesta modelo").click();
@@ -77,7 +77,7 @@ export class LessonPage {
 
   /** Stops at the next task of `kind`, and returns it. */
   async completeTasksUntil<Kind extends RunTask["kind"]>(kind: Kind) {
-    while (this.tasks[this.taskIndex].kind !== kind) await this.completeTask();
+    while (this.tasks[this.taskIndex]!.kind !== kind) await this.completeTask();
     return this.tasks[this.taskIndex] as Extract<RunTask, { kind: Kind }>;
   }
 

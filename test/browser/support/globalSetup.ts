@@ -1,8 +1,9 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { PROJECT_DIRECTORY, stopProcess, waitForExit } from "../../../dev/childProcesses";
-import { forkDevServer, forkVoiceImport, waitForDevServer } from "../../../dev/forkDevServer";
+import { PROJECT_DIRECTORY, waitForExit } from "../../../dev/childProcesses";
+import { forkVoiceImport } from "../../../dev/forkDevServer";
 import { spawnExpo } from "../../../dev/spawnExpo";
+import { startWebServer } from "./startWebServer";
 
 const WEB_DIRECTORY = path.join(PROJECT_DIRECTORY, "dev/dist");
 
@@ -13,20 +14,15 @@ async function exportWebApp(): Promise<void> {
   if (exitCode !== 0) throw new Error(`expo export exited with status ${exitCode}`);
 }
 
-/** Serves the web export from the dev server, on free ports and a new database. Returns the teardown. */
+/** Exports and serves the web app. Returns the teardown. */
 export default async function startTestStack(): Promise<() => Promise<void>> {
   await exportWebApp();
-  const server = forkDevServer(
-    { HOST: "127.0.0.1", PORT: "0", MAILBOX_PORT: "0", RATE_LIMIT_FACTOR: "1000", WEB_DIRECTORY },
-    ["--temporary"],
-  );
-  const info = await waitForDevServer(server);
-  if (!info) throw new Error("The dev server exited before it was listening");
+  const { info, stop } = await startWebServer(WEB_DIRECTORY);
 
   const voicesDirectory = process.env.VOICES_DIRECTORY;
   if (voicesDirectory) await waitForExit(forkVoiceImport(info, voicesDirectory));
 
   // Playwright's workers inherit this process's environment.
   process.env.DEV_SERVER_INFO = JSON.stringify(info);
-  return () => stopProcess(server);
+  return stop;
 }

@@ -59,14 +59,5 @@ export async function signUpLearner(
 export async function storeTokens(page: Page, tokens: TokenPair): Promise<void> {
   // localStorage needs a document of the app's origin, and this one loads no script.
   await page.goto("/health");
-  // The app clears its cache when another user signs in, and this sign-in bypasses the app.
-  await page.evaluate(async () => {
-    for (const { name = "" } of await indexedDB.databases()) {
-      if (name.includes("query-cache")) indexedDB.deleteDatabase(name);
-    }
-  });
-  await page.evaluate(
-    (json) => localStorage.setItem("tonada.tokens", json),
-    JSON.stringify(tokens),
-  );
+  await page.localStorage.setItem("tonada.tokens", JSON.stringify(tokens));
 }

@@ -4,15 +4,16 @@ import type { Step } from "@tonada/core/contract/step";
 import type { BrowserLearner } from "./learners";
 
 /**
- * Opens the first HSK 1 step that satisfies `isMatch`. The lessons and steps before it are removed
+ * Opens the level's first step that satisfies `isMatch`. The lessons and steps before it are removed
  * from the server's replies, so that the test need not complete them.
  */
 export async function openLessonStep(
   page: Page,
   { headers }: BrowserLearner,
   isMatch: (step: Step) => boolean,
+  levelId = 1,
 ): Promise<void> {
-  const listUrl = "/lessons?levelId=1";
+  const listUrl = `/lessons?levelId=${levelId}`;
   const listResponse = await page.request.get(listUrl, { headers });
   const { lessons }: { lessons: LessonSummary[] } = await listResponse.json();
 
@@ -29,7 +30,7 @@ export async function openLessonStep(
     await page.goto(`/lesson/${id}`);
     return;
   }
-  throw new Error("No HSK 1 step satisfies isMatch");
+  throw new Error(`No step of level ${levelId} satisfies isMatch`);
 }
 
 export function matchPronunciationStep(word: string): (step: Step) => boolean {
