@@ -12,7 +12,7 @@ export const levelIdSchema = z
 /** For path and query parameters, which arrive as strings. */
 export const levelIdParamSchema = z.coerce
   .string<number>()
-  .min(1, LEVEL_ID_MESSAGE)
+  .length(1, LEVEL_ID_MESSAGE)
   .transform(Number)
   .pipe(levelIdSchema);
 

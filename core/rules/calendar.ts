@@ -5,10 +5,18 @@ import { formatISO } from "date-fns/formatISO";
 
 // A date is an ISO string (`2027-01-08`) here, so dates sort and compare as strings.
 
+/** A formatter is slow to create and holds native memory. Keys are lowercase, so there are few. */
+const canonicalTimeZones = new Map<string, string>();
+
 /** The canonical IANA name of `timeZone`, or null when there is no such zone. */
 export function resolveTimeZone(timeZone: string): string | null {
+  const key = timeZone.toLowerCase();
+  const cachedName = canonicalTimeZones.get(key);
+  if (cachedName) return cachedName;
   try {
-    return new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone;
+    const name = new Intl.DateTimeFormat("en-US", { timeZone }).resolvedOptions().timeZone;
+    canonicalTimeZones.set(key, name);
+    return name;
   } catch {
     return null;
   }

@@ -6,10 +6,13 @@ import { once } from "node:events";
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 import type { TemporaryStorage } from "../../dev/server/temporaryStorage";
+import manifest from "../../package.json";
 import { createHttpClient, type HttpClient } from "./httpClient";
 
 export const SERVER_ENTRY_PATH = resolveProjectPath("server/dist/main.js");
 
+/** The heap options of `npm start`, which affect the memory that the benchmark measures. */
+const HEAP_OPTIONS = manifest.scripts.start.split(" ").filter((word) => word.startsWith("--max-"));
 const LISTENING_PATTERN = /"Server listening at (http:[^"]+)"/;
 
 export interface ServerProcess {
@@ -48,7 +51,7 @@ function readOrigin(logStream: Readable): Promise<string> {
 
 /** Runs the output of `npm run build:server`. It inherits no variable but PATH. */
 export async function startServerProcess(environment: Environment): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [SERVER_ENTRY_PATH], {
+  const child = spawn(process.execPath, [...HEAP_OPTIONS, SERVER_ENTRY_PATH], {
     env: { PATH: process.env.PATH, ...environment },
     stdio: ["ignore", "pipe", "inherit"],
   });
