@@ -7,6 +7,7 @@ import { registerEditorRoutes } from "./editor/routes";
 import { registerServiceRoutes } from "./http/routes";
 import { registerLeaderboardRoutes } from "./leaderboards/routes";
 import { registerMediaRoutes } from "./media/routes";
+import { registerPracticeRoutes } from "./practice/routes";
 import { registerProfileRoutes } from "./profile/routes";
 import { registerPurchaseRoutes } from "./purchases/routes";
 import { registerPronunciationRoutes } from "./pronunciation/routes";
@@ -28,6 +29,7 @@ export function registerRoutes(app: FastifyInstance): void {
   registerPronunciationRoutes(app);
   registerMediaRoutes(app);
   registerCourseRoutes(app);
+  registerPracticeRoutes(app);
   registerReportRoutes(app);
   registerEditorRoutes(app);
   registerStudioRoutes(app);

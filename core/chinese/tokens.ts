@@ -14,6 +14,11 @@ export function createPinyinToken(pinyinNumbered: string): Token {
   return { wordId: null, simplified: "", traditional: "", pinyinNumbered };
 }
 
+/** Drawn as it is in either script, with no reading. */
+export function createHanziToken(hanzi: string): Token {
+  return { wordId: null, simplified: hanzi, traditional: hanzi, pinyinNumbered: "" };
+}
+
 export function isPunctuation(token: Token): boolean {
   return /^\p{P}+$/u.test(token.simplified);
 }

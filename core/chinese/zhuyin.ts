@@ -18,7 +18,7 @@ export const ZHUYIN_FINALS: Record<string, string> = {
   v: "ㄩ", ve: "ㄩㄝ", van: "ㄩㄢ", vn: "ㄩㄣ",
 };
 
-const TONE_SUFFIXES: Record<Tone, string> = { 1: "", 2: "ˊ", 3: "ˇ", 4: "ˋ", 5: "" };
+export const ZHUYIN_TONE_SUFFIXES: Record<Tone, string> = { 1: "", 2: "ˊ", 3: "ˇ", 4: "ˋ", 5: "" };
 
 /** The neutral tone's dot goes before the syllable, and the ㄦ of erhua after the tone mark. */
 export function formatZhuyinSyllable({ initial, final, tone, hasErhua }: Syllable): string {
@@ -26,7 +26,7 @@ export function formatZhuyinSyllable({ initial, final, tone, hasErhua }: Syllabl
     tone === NEUTRAL_TONE ? "˙" : "",
     ZHUYIN_INITIALS[initial],
     ZHUYIN_FINALS[final],
-    TONE_SUFFIXES[tone],
+    ZHUYIN_TONE_SUFFIXES[tone],
     hasErhua ? "ㄦ" : "",
   ].join("");
 }

@@ -2,6 +2,8 @@ import { z } from "zod";
 import { resolveTimeZone } from "../rules/calendar";
 import { hanziSchema } from "./character";
 import { answerSchema } from "./game";
+import { levelIdSchema } from "./level";
+import { examPlanSchema } from "./practiceRecord";
 import { rewardSchema } from "./reward";
 import { preferencesSchema } from "./user";
 
@@ -22,6 +24,9 @@ const factFields = {
 };
 
 const runFields = { runId: idSchema, lessonId: idSchema, lessonVersion: z.int32().positive() };
+
+const answerFields = { ...runFields, itemId: idSchema, answer: answerSchema };
+const lessonFields = { lessonId: idSchema, levelId: levelIdSchema };
 
 /** One entry per model stroke: true when it passed at the first try. */
 const strokeResultsSchema = z.array(z.boolean()).min(1).max(64);
@@ -48,13 +53,22 @@ export const runResultsSchema = z
 export type RunResults = z.infer<typeof runResultsSchema>;
 
 export const factSchema = z.discriminatedUnion("type", [
+  z.object({ ...factFields, ...answerFields, type: z.literal("gameAnswered") }),
+  /** An answer to a lesson's item in mixed practice, whose session is the run. */
+  z.object({ ...factFields, ...answerFields, type: z.literal("itemPractised") }),
   z.object({
     ...factFields,
-    ...runFields,
-    type: z.literal("gameAnswered"),
+    ...lessonFields,
+    type: z.literal("mistakeDismissed"),
     itemId: idSchema,
-    answer: answerSchema,
   }),
+  z.object({
+    ...factFields,
+    ...lessonFields,
+    type: z.literal("lessonSaved"),
+    isSaved: z.boolean(),
+  }),
+  z.object({ ...factFields, type: z.literal("examPlanSet"), plan: examPlanSchema.nullable() }),
   z.object({
     ...factFields,
     ...runFields,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { levelIdSchema } from "./level";
+import { practiceRecordSchema } from "./practiceRecord";
 import { rewardSchema, userBadgeSchema } from "./reward";
 import { preferencesSchema, rankSchema } from "./user";
 
@@ -46,7 +47,7 @@ export const totalsSchema = z.object({
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
-/** In a reply to `since`, `cards`, `progress` and `studyDays` hold only the entries that changed. */
+/** In a reply to `since`, the lists from `cards` on hold only the entries that changed. */
 export const learnerStateSchema = z.object({
   /** The `since` of the next request. */
   revision: z.int(),
@@ -61,6 +62,7 @@ export const learnerStateSchema = z.object({
   cards: z.array(reviewCardSchema),
   progress: z.array(lessonProgressSchema),
   studyDays: z.array(studyDaySchema),
+  practiceRecords: z.array(practiceRecordSchema),
 });
 export type LearnerState = z.infer<typeof learnerStateSchema>;
 

@@ -30,6 +30,11 @@ export const preferencesSchema = z.object({
     .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Escribe la hora como 19:30.")
     .nullable(),
   remindersOn: z.boolean(),
+  showsReading: z.boolean(),
+  showsTranslation: z.boolean(),
+  /** Hides the reading of mastered words. */
+  fadesReading: z.boolean(),
+  autoplaysAudio: z.boolean(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type Script = Preferences["script"];

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { hanziSchema } from "./character";
 import { defineEndpoint, idParamsSchema } from "./endpoint";
 import { levelIdParamSchema, levelIdSchema } from "./level";
 import { recordingIndexSchema } from "./media";
@@ -43,6 +44,26 @@ export const wordSchema = z.object({
 });
 export type Word = z.infer<typeof wordSchema>;
 
+export const wordSummarySchema = wordSchema.pick({
+  id: true,
+  simplified: true,
+  traditional: true,
+  pinyinNumbered: true,
+  spanishMeanings: true,
+  levelId: true,
+});
+export type WordSummary = z.infer<typeof wordSummarySchema>;
+
+export const listLearnerWordsEndpoint = defineEndpoint({
+  method: "GET",
+  path: "/me/words",
+  summary: "List the words of the learner's review cards, in course order",
+  access: "learner",
+  response: z.object({ words: z.array(wordSummarySchema) }),
+});
+
+export const MAX_SEARCH_LENGTH = 100;
+
 export const listWordsEndpoint = defineEndpoint({
   method: "GET",
   path: "/words",
@@ -50,7 +71,11 @@ export const listWordsEndpoint = defineEndpoint({
   access: "learner",
   query: z.object({
     levelId: levelIdParamSchema.optional(),
-    q: z.string().trim().max(100, "La búsqueda puede tener hasta 100 caracteres.").optional(),
+    q: z
+      .string()
+      .trim()
+      .max(MAX_SEARCH_LENGTH, `La búsqueda puede tener hasta ${MAX_SEARCH_LENGTH} caracteres.`)
+      .optional(),
   }),
   response: z.object({ words: z.array(wordSchema) }),
 });
@@ -58,6 +83,9 @@ export const listWordsEndpoint = defineEndpoint({
 export const dictionaryEntrySchema = z.object({
   word: wordSchema,
   sentences: z.array(sentenceSchema),
+  /** For those of the word's simplified characters that a writing lesson explains. */
+  characterParts: z.array(z.object({ hanzi: hanziSchema, parts: richTextSchema })),
+  relatedWords: z.array(wordSummarySchema),
   recordings: recordingIndexSchema,
 });
 export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;

@@ -34,3 +34,7 @@ export function rotate<Item>(items: readonly Item[], offset: number): Item[] {
   const startIndex = offset % Math.max(items.length, 1);
   return [...items.slice(startIndex), ...items.slice(0, startIndex)];
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

@@ -43,7 +43,11 @@ export function listTaughtWords({ lesson, words }: LessonBundle): Word[] {
 }
 
 /** A review card plays the word and its first sentence. */
-export function planWordDownload({ word, sentences, recordings }: DictionaryEntry): DownloadPlan {
+export function planWordDownload({
+  word,
+  sentences,
+  recordings,
+}: Pick<DictionaryEntry, "word" | "sentences" | "recordings">): DownloadPlan {
   const texts = [{ tokens: [createWordToken(word)] }, ...sentences.slice(0, 1)];
   return {
     recordings: listPlayedRecordings(texts, recordings),

@@ -31,6 +31,10 @@ export function addDaysToDate(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
 export function getStartOfLocalDate(date: string, timeZone: string): Date {
   const midnight = fromZonedTime(`${date}T00:00:00`, timeZone);
   // Chile and Cuba skip 00:00 when daylight saving starts, so that date begins at 01:00.

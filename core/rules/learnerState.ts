@@ -14,6 +14,7 @@ export const EMPTY_LEARNER_STATE: LearnerState = {
   cards: [],
   progress: [],
   studyDays: [],
+  practiceRecords: [],
 };
 
 export function indexByKey<Item, Key extends keyof Item>(
@@ -35,5 +36,6 @@ export function mergeLearnerState(state: LearnerState, changes: LearnerState): L
     cards: mergeByKey(state.cards, changes.cards, "wordId"),
     progress: mergeByKey(state.progress, changes.progress, "lessonId"),
     studyDays: mergeByKey(state.studyDays, changes.studyDays, "date"),
+    practiceRecords: mergeByKey(state.practiceRecords, changes.practiceRecords, "key"),
   };
 }

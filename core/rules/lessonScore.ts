@@ -16,7 +16,7 @@ export interface LessonScore {
 }
 
 /** A lesson with nothing to grade scores 100, so that it can be passed. */
-function calculateMeanScore(scores: readonly number[]): number {
+export function calculateMeanScore(scores: readonly number[]): number {
   if (scores.length === 0) return 100;
   return Math.round(scores.reduce((sum, score) => sum + score, 0) / scores.length);
 }

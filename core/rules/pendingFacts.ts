@@ -1,5 +1,7 @@
 import type { Fact, FactOfType, FactType } from "../contract/fact";
+import type { PracticeRecord } from "../contract/practiceRecord";
 import type { LearnerState, LessonProgress, ReviewCard, StudyDay } from "../contract/sync";
+import { createPracticeRecord, isNewerRecord } from "../practice/practiceRecords";
 import { isAnswerCorrect, listLessonItems } from "./answers";
 import { listEarnedBadges, mergeCelebratedRewards } from "./badges";
 import { getLocalDate } from "./calendar";
@@ -35,16 +37,20 @@ export function gradeFact(fact: Fact, lesson: GradableLesson): FactOutcome {
   const { levelId } = lesson;
   if (fact.type === "lessonFinished")
     return { run: { ...gradeRun(lesson, fact.results), levelId } };
-  if (fact.type !== "gameAnswered") return {};
+  if (fact.type !== "gameAnswered" && fact.type !== "itemPractised") return {};
   const item = listLessonItems(lesson).find(({ id }) => id === fact.itemId);
   return item ? { answer: { levelId, isCorrect: isAnswerCorrect(item, fact.answer) } } : {};
 }
 
 /** A mutable copy of the state, with its lists indexed. */
-interface StateDraft extends Omit<LearnerState, "cards" | "progress" | "studyDays"> {
+interface StateDraft extends Omit<
+  LearnerState,
+  "cards" | "progress" | "studyDays" | "practiceRecords"
+> {
   cards: Map<string, ReviewCard>;
   progress: Map<string, LessonProgress>;
   studyDays: Map<string, StudyDay>;
+  practiceRecords: Map<string, PracticeRecord>;
 }
 
 /** `eventCount` is -1 to take an XP event back. */
@@ -69,6 +75,13 @@ function addProgress(draft: StateDraft, progress: LessonProgress): void {
   draft.totals = addProgressToTotals(draft.totals, previous, next);
 }
 
+function addPracticeRecord(draft: StateDraft, fact: Fact, outcome: FactOutcome): void {
+  const record = createPracticeRecord(fact, outcome);
+  if (record && isNewerRecord(record, draft.practiceRecords.get(record.key))) {
+    draft.practiceRecords.set(record.key, record);
+  }
+}
+
 type FactReducers = {
   [Type in FactType]: (draft: StateDraft, fact: FactOfType<Type>, outcome: FactOutcome) => void;
 };
@@ -77,8 +90,16 @@ const FACT_REDUCERS: FactReducers = {
   gameAnswered(draft, fact, { answer }) {
     if (answer === undefined) return;
     addProgress(draft, createLessonProgress(fact, answer.levelId));
+    addPracticeRecord(draft, fact, { answer });
     if (answer.isCorrect) addXp(draft, "game", fact);
   },
+  itemPractised(draft, fact, outcome) {
+    addPracticeRecord(draft, fact, outcome);
+    if (outcome.answer?.isCorrect) addXp(draft, "game", fact);
+  },
+  mistakeDismissed: addPracticeRecord,
+  lessonSaved: addPracticeRecord,
+  examPlanSet: addPracticeRecord,
   lessonFinished(draft, fact, { run }) {
     if (run === undefined) return;
     const wasDone = draft.progress.get(fact.lessonId)?.status === "done";
@@ -86,7 +107,8 @@ const FACT_REDUCERS: FactReducers = {
     addProgress(draft, createLessonProgress(fact, run.levelId, run));
     for (const wordId of run.learnedWordIds) addCard(draft, wordId, fact);
   },
-  handwritingAttempted(draft, fact) {
+  handwritingAttempted(draft, fact, outcome) {
+    addPracticeRecord(draft, fact, outcome);
     draft.totals = addHandwritingToTotals(draft.totals, fact.strokeResults);
   },
   wordAdded(draft, fact) {
@@ -135,6 +157,7 @@ export function applyPendingFacts(
     cards: indexByKey(state.cards, "wordId"),
     progress: indexByKey(state.progress, "lessonId"),
     studyDays: indexByKey(state.studyDays, "date"),
+    practiceRecords: indexByKey(state.practiceRecords, "key"),
   };
   for (const { fact, outcome } of pendingFacts) reduceFact(draft, fact, outcome);
 
@@ -148,5 +171,6 @@ export function applyPendingFacts(
     cards: [...draft.cards.values()],
     progress: [...draft.progress.values()],
     studyDays,
+    practiceRecords: [...draft.practiceRecords.values()],
   };
 }

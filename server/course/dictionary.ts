@@ -3,13 +3,20 @@ import { TONES } from "@tonada/core/chinese/syllable";
 import { SYLLABLE_TABLE } from "@tonada/core/chinese/syllableTable";
 import type { EndpointResponse } from "@tonada/core/contract/endpoint";
 import type { Sentence } from "@tonada/core/contract/text";
-import type { DictionaryEntry, getSyllableEndpoint } from "@tonada/core/contract/word";
+import {
+  wordSummarySchema,
+  type DictionaryEntry,
+  type getSyllableEndpoint,
+} from "@tonada/core/contract/word";
 import { uniqueBy } from "@tonada/core/course/collections";
+import { listRelatedWords } from "@tonada/core/search/relatedWords";
 import { and, eq, sql } from "drizzle-orm";
 import type { Queryable } from "../database/database";
+import { equalsAny, getFirstRow } from "../database/queries";
 import { ApiError } from "../http/ApiError";
 import { findRecordings, listSentenceRecordingKeys, listWordRecordingKeys } from "./recordings";
-import { lessons, sentences, sentenceWords, words } from "./tables";
+import { characterParts, lessons, sentences, sentenceWords, words } from "./tables";
+import { loadWordIndex } from "./wordIndex";
 import { findWordRows, serializeWords } from "./words";
 
 const MAX_EXAMPLE_SENTENCES = 4;
@@ -37,15 +44,38 @@ export async function listExampleSentences(
   return uniqueBy(rows, (row) => row.id);
 }
 
+/** From the earliest published lesson that explains each character of `simplified`. */
+async function findCharacterParts(
+  database: Queryable,
+  simplified: string,
+): Promise<DictionaryEntry["characterParts"]> {
+  const characters = [...new Set(simplified)];
+  const rows = await database
+    .select({ hanzi: characterParts.hanzi, parts: characterParts.parts })
+    .from(characterParts)
+    .innerJoin(lessons, eq(lessons.id, characterParts.lessonId))
+    .where(and(equalsAny(characterParts.hanzi, characters), eq(lessons.published, true)))
+    .orderBy(lessons.levelId, lessons.position);
+  return characters.flatMap((hanzi) => rows.find((row) => row.hanzi === hanzi) ?? []);
+}
+
 export async function getDictionaryEntry(
   database: Queryable,
   wordId: string,
 ): Promise<DictionaryEntry> {
-  const [word] = await serializeWords(database, await findWordRows(database, [wordId]));
-  if (!word) throw new ApiError(404, "word_not_found", "No encontramos esa palabra.");
+  const [row] = await findWordRows(database, [wordId]);
+  if (!row) throw new ApiError(404, "word_not_found", "No encontramos esa palabra.");
+  const word = getFirstRow(await serializeWords(database, [row]));
   const examples = await listExampleSentences(database, wordId);
   const keys = [...listWordRecordingKeys(word), ...examples.flatMap(listSentenceRecordingKeys)];
-  return { word, sentences: examples, recordings: await findRecordings(database, keys) };
+  const relatedRows = listRelatedWords(row, (await loadWordIndex(database)).rows);
+  return {
+    word,
+    sentences: examples,
+    characterParts: await findCharacterParts(database, word.simplified),
+    relatedWords: relatedRows.map((relatedRow) => wordSummarySchema.parse(relatedRow)),
+    recordings: await findRecordings(database, keys),
+  };
 }
 
 /** `base` is toneless pinyin. The words are the course's earliest ones for each tone. */

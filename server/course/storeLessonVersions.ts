@@ -1,7 +1,7 @@
 import type { LessonContent } from "@tonada/core/contract/lesson";
 import type { Queryable } from "../database/database";
 import { equalsAny, selectFromJson, splitIntoBatches } from "../database/queries";
-import { lessonVersions, sentences, sentenceWords, type LessonRow } from "./tables";
+import { characterParts, lessonVersions, sentences, sentenceWords, type LessonRow } from "./tables";
 
 export interface NewLessonVersion extends Pick<
   LessonRow,
@@ -47,8 +47,31 @@ async function replaceSentences(
     .onConflictDoNothing();
 }
 
+function listCharacterParts({
+  id: lessonId,
+  content,
+}: NewLessonVersion): (typeof characterParts.$inferSelect)[] {
+  return content.steps.flatMap((step) => {
+    if (step.kind !== "handwriting" || step.parts.length === 0) return [];
+    const hanzi = [...step.word.simplified][step.characterIndex];
+    return hanzi ? { hanzi, lessonId, parts: step.parts } : [];
+  });
+}
+
+async function replaceCharacterParts(
+  transaction: Queryable,
+  versions: readonly NewLessonVersion[],
+): Promise<void> {
+  const lessonIds = versions.map(({ id }) => id);
+  await transaction.delete(characterParts).where(equalsAny(characterParts.lessonId, lessonIds));
+  await transaction
+    .insert(characterParts)
+    .select(selectFromJson(characterParts, versions.flatMap(listCharacterParts)))
+    .onConflictDoNothing();
+}
+
 /**
- * Inserts each version and makes its sentences the lesson's dictionary examples. The caller sets
+ * Inserts each version and gives the dictionary its sentences and character parts. The caller sets
  * `lessons.version` and `lessons.published` in the same transaction.
  */
 export async function storeLessonVersions(
@@ -63,5 +86,6 @@ export async function storeLessonVersions(
         batch.map(({ id, version, content }) => ({ lessonId: id, version, content, publishedAt })),
       );
     await replaceSentences(transaction, batch);
+    await replaceCharacterParts(transaction, batch);
   }
 }

@@ -151,6 +151,19 @@ export const sentenceWords = pgTable(
   ],
 );
 
+/** What the handwriting steps of each lesson's latest version say a simplified character is made of. */
+export const characterParts = pgTable(
+  "character_parts",
+  {
+    hanzi: text().notNull(),
+    lessonId: uuid()
+      .notNull()
+      .references(() => lessons.id),
+    parts: json().$type<RichText>().notNull(),
+  },
+  (table) => [primaryKey({ name: "character_parts_pk", columns: [table.hanzi, table.lessonId] })],
+);
+
 /** Strokes that an editor imported or corrected. They take precedence over hanzi-writer-data. */
 export const characters = pgTable("characters", {
   hanzi: text().primaryKey(),

@@ -1,10 +1,11 @@
 import { getWordRecordingKey } from "@tonada/core/chinese/playbackPlan";
 import type { Word } from "@tonada/core/contract/word";
-import { and, eq, ilike, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Queryable } from "../database/database";
 import { equalsAny } from "../database/queries";
 import { findRecordings } from "./recordings";
 import { words, type WordRow } from "./tables";
+import { loadWordIndex } from "./wordIndex";
 
 const MAX_SEARCH_RESULTS = 50;
 
@@ -54,26 +55,15 @@ export async function listWords(database: Queryable, levelId?: number): Promise<
   return serializeWords(database, rows);
 }
 
-/** A substring search in both scripts, the meanings, and numbered or toneless pinyin. */
+/** The best matches first, and among equals the word that the course teaches first. */
 export async function searchWords(
   database: Queryable,
   searchText: string,
   levelId?: number,
 ): Promise<Word[]> {
-  const pattern = `%${searchText.replace(/[\\%_]/g, "\\$&")}%`;
-  const pinyinPattern = pattern.replaceAll(" ", "");
-  const matchesText = or(
-    ilike(words.simplified, pattern),
-    ilike(words.traditional, pattern),
-    sql`${words.spanishMeanings}::text ilike ${pattern}`,
-    sql`replace(${words.pinyinNumbered}, ' ', '') ilike ${pinyinPattern}`,
-    sql`translate(${words.pinyinNumbered}, ' 12345', '') ilike ${pinyinPattern}`,
+  const { searchRows } = await loadWordIndex(database);
+  const rows = searchRows(searchText).filter(
+    (row) => levelId === undefined || row.levelId === levelId,
   );
-  const rows = await database
-    .select()
-    .from(words)
-    .where(and(matchesText, isListed(levelId)))
-    .orderBy(sql`length(${words.simplified})`, words.courseOrder)
-    .limit(MAX_SEARCH_RESULTS);
-  return serializeWords(database, rows);
+  return serializeWords(database, rows.slice(0, MAX_SEARCH_RESULTS));
 }

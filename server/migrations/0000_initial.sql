@@ -12,6 +12,13 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "character_parts" (
+	"hanzi" text NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"parts" json NOT NULL,
+	CONSTRAINT "character_parts_pk" PRIMARY KEY("hanzi","lesson_id")
+);
+--> statement-breakpoint
 CREATE TABLE "characters" (
 	"hanzi" text PRIMARY KEY NOT NULL,
 	"strokes" jsonb NOT NULL
@@ -297,6 +304,14 @@ CREATE TABLE "lesson_progress" (
 	CONSTRAINT "lesson_progress_pk" PRIMARY KEY("user_id","lesson_id")
 );
 --> statement-breakpoint
+CREATE TABLE "practice_records" (
+	"user_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	"key" text NOT NULL,
+	"record" jsonb NOT NULL,
+	CONSTRAINT "practice_records_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "review_cards" (
 	"user_id" uuid NOT NULL,
 	"revision" integer NOT NULL,
@@ -344,6 +359,10 @@ CREATE TABLE "users" (
 	"theme" text DEFAULT 'system' NOT NULL,
 	"reminder_time" text,
 	"reminders_on" boolean DEFAULT false NOT NULL,
+	"shows_reading" boolean DEFAULT true NOT NULL,
+	"shows_translation" boolean DEFAULT true NOT NULL,
+	"fades_reading" boolean DEFAULT false NOT NULL,
+	"autoplays_audio" boolean DEFAULT true NOT NULL,
 	"preference_times" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"xp" integer DEFAULT 0 NOT NULL,
 	"streak_days" integer DEFAULT 0 NOT NULL,
@@ -354,6 +373,7 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "character_parts" ADD CONSTRAINT "character_parts_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_versions" ADD CONSTRAINT "lesson_versions_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_level_id_levels_id_fk" FOREIGN KEY ("level_id") REFERENCES "public"."levels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sentence_words" ADD CONSTRAINT "sentence_words_word_id_words_id_fk" FOREIGN KEY ("word_id") REFERENCES "public"."words"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -376,6 +396,7 @@ ALTER TABLE "facts" ADD CONSTRAINT "facts_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "handwriting_attempts" ADD CONSTRAINT "handwriting_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "learner_summaries" ADD CONSTRAINT "learner_summaries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "practice_records" ADD CONSTRAINT "practice_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_cards" ADD CONSTRAINT "review_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_days" ADD CONSTRAINT "study_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_events" ADD CONSTRAINT "xp_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -395,6 +416,7 @@ CREATE INDEX "reports_user_index" ON "reports" USING btree ("user_id");--> state
 CREATE INDEX "renders_subject_index" ON "renders" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "facts_word_index" ON "facts" USING btree ("user_id","word_id") WHERE word_id is not null;--> statement-breakpoint
 CREATE INDEX "lesson_progress_revision_index" ON "lesson_progress" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "practice_records_revision_index" ON "practice_records" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "review_cards_revision_index" ON "review_cards" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "study_days_revision_index" ON "study_days" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "xp_events_time_index" ON "xp_events" USING btree ("user_id","created_at");

@@ -6,6 +6,7 @@ import { serializeUser } from "../users/account";
 import { lockUser } from "../users/lockUser";
 import type { UserRow } from "../users/tables";
 import { listLessonProgress } from "./lessonProgress";
+import { listPracticeRecords } from "./practiceRecords";
 import { listReviewCards } from "./reviewCards";
 import { listStudyDays } from "./studyDays";
 import { learnerSummaries, type LearnerSummaryRow } from "./tables";
@@ -54,5 +55,6 @@ export async function readLearnerState(
     cards: await listReviewCards(transaction, user.id, since),
     progress: await listLessonProgress(transaction, user.id, since),
     studyDays: await listStudyDays(transaction, user.id, since),
+    practiceRecords: await listPracticeRecords(transaction, user.id, since),
   };
 }

@@ -1,4 +1,5 @@
 import type { Fact } from "@tonada/core/contract/fact";
+import type { PracticeRecord } from "@tonada/core/contract/practiceRecord";
 import type { Reward, UserBadge } from "@tonada/core/contract/reward";
 import type { LessonProgress, Totals } from "@tonada/core/contract/sync";
 import type { XpSource } from "@tonada/core/rules/xp";
@@ -137,4 +138,13 @@ export const handwritingAttempts = pgTable(
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
   (table) => [primaryKey({ name: "handwriting_attempts_pk", columns: [table.userId, table.id] })],
+);
+
+export const practiceRecords = pgTable(
+  "practice_records",
+  { ...syncedColumns, key: text().notNull(), record: jsonb().$type<PracticeRecord>().notNull() },
+  (table) => [
+    primaryKey({ name: "practice_records_pk", columns: [table.userId, table.key] }),
+    index("practice_records_revision_index").on(table.userId, table.revision),
+  ],
 );

@@ -20,6 +20,10 @@ export const users = pgTable("users", {
   theme: text().$type<Preferences["theme"]>().notNull().default("system"),
   reminderTime: text(),
   remindersOn: boolean().notNull().default(false),
+  showsReading: boolean().notNull().default(true),
+  showsTranslation: boolean().notNull().default(true),
+  fadesReading: boolean().notNull().default(false),
+  autoplaysAudio: boolean().notNull().default(true),
   /** Lets the latest change win when an older one arrives later from an offline device. */
   preferenceTimes: jsonb().$type<PreferenceTimes>().notNull().default({}),
   xp: integer().notNull().default(0),

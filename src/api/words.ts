@@ -1,5 +1,12 @@
-import type { UseQueryOptions } from "@tanstack/react-query";
-import { getDictionaryEntryEndpoint, type DictionaryEntry } from "@tonada/core/contract/word";
+import { keepPreviousData, queryOptions, type UseQueryOptions } from "@tanstack/react-query";
+import {
+  getDictionaryEntryEndpoint,
+  listLearnerWordsEndpoint,
+  listWordsEndpoint,
+  type DictionaryEntry,
+  type Word,
+} from "@tonada/core/contract/word";
+import { callEndpoint } from "./client";
 import { listLoadedLessons } from "./lessons";
 import { callDownloadableEndpoint } from "./storedResponses";
 
@@ -12,7 +19,13 @@ function findEntryInLoadedLessons(wordId: string): DictionaryEntry | undefined {
     const examples = sentences.filter(({ tokens }) =>
       tokens.some((token) => token.wordId === wordId),
     );
-    return { word, sentences: examples.slice(0, MAX_LESSON_EXAMPLE_COUNT), recordings };
+    return {
+      word,
+      sentences: examples.slice(0, MAX_LESSON_EXAMPLE_COUNT),
+      recordings,
+      characterParts: [],
+      relatedWords: [],
+    };
   }
   return undefined;
 }
@@ -26,3 +39,21 @@ export function getDictionaryEntryQuery(wordId: string): UseQueryOptions<Diction
     initialDataUpdatedAt: 0,
   };
 }
+
+export function getWordSearchQuery(searchText: string): UseQueryOptions<Word[]> {
+  return {
+    queryKey: ["wordSearch", searchText],
+    queryFn: async ({ signal }) =>
+      (await callEndpoint(listWordsEndpoint, { query: { q: searchText } }, { signal })).words,
+    placeholderData: keepPreviousData,
+    // Every keystroke is a query, and each would leave a file on the device.
+    persister: undefined,
+  };
+}
+
+export const learnerWordsQuery = queryOptions({
+  queryKey: ["learnerWords"],
+  queryFn: async () => (await callEndpoint(listLearnerWordsEndpoint, {})).words,
+  // The list can be large, so `useLearnerWords` refetches it only when it lacks a card's word.
+  staleTime: Infinity,
+});

@@ -74,7 +74,7 @@ const RESPONSE_BUILDERS = {
     words: [word],
     recordings,
   }),
-  "/words/:id": () => ({ word, sentences: [], recordings }),
+  "/words/:id": () => ({ word, sentences: [], characterParts: [], relatedWords: [], recordings }),
   "/characters/:hanzi": ({ hanzi }) => ({ hanzi, strokes: [] }),
   "/videos/:id": () => video,
 };

@@ -1,6 +1,6 @@
 import { File, Paths } from "expo-file-system";
-import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { openPrintDialog } from "./openPrintDialog";
 import type { OutgoingFile } from "./OutgoingFile";
 
 const TYPE_IDENTIFIERS = {
@@ -27,10 +27,5 @@ export async function exportFile(file: OutgoingFile): Promise<void> {
 }
 
 export async function printPdf(file: OutgoingFile): Promise<void> {
-  try {
-    await printAsync({ uri: writeCacheFile(file) });
-  } catch (error) {
-    // iOS rejects with this code when the user closes the dialog without printing.
-    if ((error as { code?: string }).code !== "ERR_PRINT_INCOMPLETE") throw error;
-  }
+  await openPrintDialog({ uri: writeCacheFile(file) });
 }

@@ -18,3 +18,17 @@ export function formatDateAndTime(instant: string | number): string {
     minute: "2-digit",
   });
 }
+
+/** `8 de enero de 2027` for `2027-01-08`, in any time zone. */
+export function formatCalendarDate(date: string): string {
+  return formatLongDate(`${date}T12:00:00`);
+}
+
+/** `8 ene` for `2027-01-08`, in any time zone. */
+export function formatDayAndMonth(date: string): string {
+  return new Date(date).toLocaleDateString(LOCALE, {
+    day: "numeric",
+    month: "short",
+    timeZone: "UTC",
+  });
+}

@@ -7,6 +7,7 @@ import { dictionary } from "./es/dictionary";
 import { downloads } from "./es/downloads";
 import { diploma } from "./es/diploma";
 import { exam } from "./es/exam";
+import { examPlan } from "./es/examPlan";
 import { games } from "./es/games";
 import { handwriting } from "./es/handwriting";
 import { home } from "./es/home";
@@ -14,16 +15,21 @@ import { leaderboard } from "./es/leaderboard";
 import { lesson } from "./es/lesson";
 import { onboarding } from "./es/onboarding";
 import { phonetics } from "./es/phonetics";
+import { placement } from "./es/placement";
+import { practice } from "./es/practice";
 import { premium } from "./es/premium";
 import { profile } from "./es/profile";
 import { reminders } from "./es/reminders";
 import { report } from "./es/report";
 import { review } from "./es/review";
 import { rewards } from "./es/rewards";
+import { sounds } from "./es/sounds";
+import { statistics } from "./es/statistics";
 import { sync } from "./es/sync";
 import { pronunciation } from "./es/pronunciation";
 import { video } from "./es/video";
 import { welcome } from "./es/welcome";
+import { writing } from "./es/writing";
 
 export const translation = {
   audio,
@@ -35,6 +41,7 @@ export const translation = {
   downloads,
   diploma,
   exam,
+  examPlan,
   games,
   handwriting,
   home,
@@ -42,6 +49,8 @@ export const translation = {
   lesson,
   onboarding,
   phonetics,
+  placement,
+  practice,
   premium,
   profile,
   pronunciation,
@@ -49,7 +58,10 @@ export const translation = {
   report,
   review,
   rewards,
+  sounds,
+  statistics,
   sync,
   video,
   welcome,
+  writing,
 };

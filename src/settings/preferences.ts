@@ -9,6 +9,10 @@ const DEFAULT_PREFERENCES: Preferences = {
   theme: "system",
   reminderTime: null,
   remindersOn: false,
+  showsReading: true,
+  showsTranslation: true,
+  fadesReading: false,
+  autoplaysAudio: true,
 };
 
 export const usePreferences = create<Preferences>()(

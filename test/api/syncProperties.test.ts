@@ -38,6 +38,18 @@ const draftArbitrary: fc.Arbitrary<FactDraft> = fc.oneof(
   fc
     .tuple(lessonArbitrary, fc.nat(2))
     .map(([lesson, missCount]) => buildFinishedRun(lesson, missCount)),
+  fc
+    .tuple(lessonArbitrary, fc.boolean())
+    .map(
+      ([lesson, isCorrect]) =>
+        ({ ...buildAnswer(lesson, { isCorrect }), type: "itemPractised" }) as FactDraft,
+    ),
+  fc.tuple(lessonArbitrary, fc.boolean()).map(([{ id, levelId }, isSaved]): FactDraft => ({
+    type: "lessonSaved",
+    lessonId: id,
+    levelId,
+    isSaved,
+  })),
   fc.record({ type: fc.constant("wordAdded"), wordId: wordIdArbitrary }),
   fc.record({
     type: fc.constant("handwritingAttempted"),
@@ -117,6 +129,7 @@ function normalizeState(state: LearnerState) {
     badges: state.badges.map(({ code }) => code),
     cards: indexByKey(state.cards, "wordId"),
     progress: indexByKey(state.progress, "lessonId"),
+    practiceRecords: indexByKey(state.practiceRecords, "key"),
     studyDays: indexByKey(
       state.studyDays.filter(({ xp }) => xp > 0),
       "date",

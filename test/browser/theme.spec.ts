@@ -42,3 +42,24 @@ test("choosing the dark theme in Profile darkens every screen", async ({ page, s
   await page.getByText("Orden de los trazos").waitFor();
   await expectDarkScreen(page);
 });
+
+test("every tool on Home follows the dark theme", async ({ page, signIn }) => {
+  const toolNames = [
+    "Diccionario",
+    "Mis errores",
+    "Guardadas",
+    "Mis caracteres",
+    "Mis sonidos",
+    "Tabla de sílabas",
+    "Plan de examen",
+    "Estadísticas",
+  ];
+  await signIn({ theme: "dark" });
+  await page.goto("/");
+  for (const name of toolNames) {
+    await page.getByRole("button", { name }).click();
+    await page.getByRole("heading", { name, exact: true }).waitFor();
+    await expectDarkScreen(page);
+    await page.getByRole("button", { name: "Volver" }).click();
+  }
+});

@@ -7,12 +7,14 @@ import { getLeaderboardEndpoint } from "@tonada/core/contract/leaderboard";
 import { getLessonEndpoint, listLessonsEndpoint } from "@tonada/core/contract/lesson";
 import { listLevelsEndpoint } from "@tonada/core/contract/level";
 import { setPasswordEndpoint } from "@tonada/core/contract/profile";
+import { listSoundScoresEndpoint } from "@tonada/core/contract/sound";
 import { getLegalLinksEndpoint } from "@tonada/core/contract/subscription";
 import { syncEndpoint } from "@tonada/core/contract/sync";
 import { getAccountEndpoint, updateAccountEndpoint } from "@tonada/core/contract/user";
 import {
   getDictionaryEntryEndpoint,
   getSyllableEndpoint,
+  listLearnerWordsEndpoint,
   listWordsEndpoint,
 } from "@tonada/core/contract/word";
 import { EMPTY_LEARNER_STATE } from "@tonada/core/rules/learnerState";
@@ -68,11 +70,15 @@ const HANDLERS = [
   [listLessonsEndpoint, () => ({ lessons: LESSONS.slice(0, 1) })],
   [getLessonEndpoint, ({ id }) => buildLessonBundle(id)],
   [listWordsEndpoint, () => ({ words: WORDS })],
+  [listLearnerWordsEndpoint, () => ({ words: WORDS.slice(0, 1) })],
+  [listSoundScoresEndpoint, () => ({ sounds: [] })],
   [
     getDictionaryEntryEndpoint,
     ({ id }) => ({
       ...buildLessonBundle(LESSONS[0].id),
       word: WORDS.find((word) => word.id === id),
+      characterParts: [],
+      relatedWords: [],
     }),
   ],
   [getSyllableEndpoint, () => ({ words: WORDS, recordings: {} })],

@@ -1,8 +1,9 @@
 import type { FactOfType, FactType } from "@tonada/core/contract/fact";
 import type { LearnerUpdate } from "../LearnerUpdate";
+import { storePracticeRecord } from "../practiceRecords";
 import { handleRatingFact, handleWordAdded } from "./cardHandlers";
 import { handleHandwritingAttempted } from "./handwritingHandler";
-import { handleGameAnswered, handleLessonFinished } from "./lessonHandlers";
+import { handleAnswerFact, handleLessonFinished, handleLessonRecordFact } from "./lessonHandlers";
 import { handlePreferenceSet, handleRewardsCelebrated } from "./profileHandlers";
 
 /**
@@ -14,7 +15,11 @@ type FactHandlers = {
 };
 
 const FACT_HANDLERS: FactHandlers = {
-  gameAnswered: handleGameAnswered,
+  gameAnswered: handleAnswerFact,
+  itemPractised: handleAnswerFact,
+  mistakeDismissed: handleLessonRecordFact,
+  lessonSaved: handleLessonRecordFact,
+  examPlanSet: storePracticeRecord,
   lessonFinished: handleLessonFinished,
   handwritingAttempted: handleHandwritingAttempted,
   wordAdded: handleWordAdded,

@@ -2,12 +2,16 @@ import type { FactOfType } from "@tonada/core/contract/fact";
 import { scoreStrokes } from "@tonada/core/rules/lessonScore";
 import { addHandwritingToTotals } from "@tonada/core/rules/totals";
 import type { LearnerUpdate } from "../LearnerUpdate";
+import { storePracticeRecord } from "../practiceRecords";
 import { handwritingAttempts } from "../tables";
 
 export async function handleHandwritingAttempted(
-  { transaction, user, summary }: LearnerUpdate,
-  { id, at, hanzi, strokeResults }: FactOfType<"handwritingAttempted">,
+  update: LearnerUpdate,
+  fact: FactOfType<"handwritingAttempted">,
 ): Promise<void> {
+  const { transaction, user, summary } = update;
+  const { id, at, hanzi, strokeResults } = fact;
+  await storePracticeRecord(update, fact);
   await transaction.insert(handwritingAttempts).values({
     id,
     userId: user.id,

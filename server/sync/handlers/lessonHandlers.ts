@@ -9,6 +9,7 @@ import { ApiError } from "../../http/ApiError";
 import { getLessonBoard } from "../../leaderboards/boards";
 import type { LearnerUpdate } from "../LearnerUpdate";
 import { addLessonProgress } from "../lessonProgress";
+import { storePracticeRecord } from "../practiceRecords";
 import { addReviewCard } from "../reviewCards";
 import { addXpEvent } from "../xpEvents";
 import { verifySpeechResults } from "./verifySpeechResults";
@@ -51,13 +52,17 @@ export async function getFactLesson(
   throw new ApiError(403, "premium_required", "No tenías Premium cuando estudiaste esta lección.");
 }
 
-export async function handleGameAnswered(
+export async function handleAnswerFact(
   update: LearnerUpdate,
-  fact: FactOfType<"gameAnswered">,
+  fact: FactOfType<"gameAnswered" | "itemPractised">,
 ): Promise<void> {
   const { answer } = gradeFact(fact, await getFactLesson(update, fact));
   if (!answer) throw new ApiError(404, "item_not_found", "Esa pregunta no está en la lección.");
-  await addLessonProgress(update, createLessonProgress(fact, answer.levelId));
+  // Practising an old item must not make its level the current one.
+  if (fact.type === "gameAnswered") {
+    await addLessonProgress(update, createLessonProgress(fact, answer.levelId));
+  }
+  await storePracticeRecord(update, fact, { answer });
   if (!answer.isCorrect) return;
   const key = `${fact.runId}/${fact.itemId}`;
   addXpEvent(update, { source: "game", key, lessonId: fact.lessonId }, fact);
@@ -80,4 +85,13 @@ export async function handleLessonFinished(
     score: outcome.rankingScore,
     reachedAt: new Date(fact.at),
   });
+}
+
+export async function handleLessonRecordFact(
+  update: LearnerUpdate,
+  fact: FactOfType<"lessonSaved" | "mistakeDismissed">,
+): Promise<void> {
+  const lessonCount = await update.transaction.$count(lessons, eq(lessons.id, fact.lessonId));
+  if (lessonCount === 0) throw new ApiError(404, "lesson_not_found", "Esa lección no existe.");
+  await storePracticeRecord(update, fact);
 }

@@ -7,6 +7,7 @@ import { LINE_HEIGHT_RATIO } from "./getSizeProps";
 import { groupTokens, type PositionedToken } from "./groupTokens";
 import { HanziRun } from "./HanziRun";
 import { ReadingRun } from "./ReadingRun";
+import { useHiddenReadings } from "./useHiddenReadings";
 
 const FONT_SIZES = {
   small: { hanzi: 19, reading: 12, loneReading: 15 },
@@ -20,7 +21,8 @@ export type ChineseTextSize = keyof typeof FONT_SIZES;
 export interface ChineseTextProps {
   tokens: readonly Token[];
   size?: ChineseTextSize;
-  display?: "both" | "hanzi" | "reading";
+  /** `preferred` is `both` without the readings that the learner hides or has mastered. */
+  display?: "both" | "preferred" | "hanzi" | "reading";
   /** False in an open question, where a look-up would give the answer, and inside a button. */
   canLookUp?: boolean;
   /** Shows the reading with no tone marks or tone colours. */
@@ -47,6 +49,7 @@ export function ChineseText({
   const styles = useStyles();
   const sizes = FONT_SIZES[size];
   const hanziLineHeight = sizes.hanzi * LINE_HEIGHT_RATIO;
+  const hiddenReadings = useHiddenReadings(display === "preferred" ? tokens : []);
 
   const renderToken = ({ token, tokenIndex, firstSyllableIndex }: PositionedToken): ReactNode => {
     if (tokenIndex === blankIndex) {
@@ -63,7 +66,8 @@ export function ChineseText({
     }
     const hasReading = token.pinyinNumbered !== "";
     const showsHanzi = token.simplified !== "" && (display !== "reading" || !hasReading);
-    const showsReading = hasReading && (display !== "hanzi" || !showsHanzi);
+    const isReadingHidden = display === "hanzi" || hiddenReadings[tokenIndex];
+    const showsReading = hasReading && (!isReadingHidden || !showsHanzi);
     const readingSize = showsHanzi ? sizes.reading : sizes.loneReading;
     return (
       <View key={tokenIndex} style={styles.word}>

@@ -1,17 +1,18 @@
 import type { Token } from "@tonada/core/contract/text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/src/components/kit/AppText";
 import { IconButton } from "@/src/components/kit/IconButton";
 import { Column, Row } from "@/src/components/kit/Layout";
 import { Panel } from "@/src/components/kit/Surface";
 import { useNativeSpeech } from "@/src/media/useNativeSpeech";
 import { ChineseText } from "./ChineseText";
+import { Translation } from "./Translation";
 
 interface SentencePanelProps {
   sentence: { id?: string; tokens: Token[]; spanish: string };
   /** Shown above the sentence, such as its speaker. */
   heading?: ReactNode;
+  /** Overrides the learner's preference. */
   showsTranslation?: boolean;
   canLookUp?: boolean;
 }
@@ -20,7 +21,7 @@ interface SentencePanelProps {
 export function SentencePanel({
   sentence,
   heading,
-  showsTranslation = true,
+  showsTranslation,
   canLookUp,
 }: SentencePanelProps): ReactNode {
   const { t } = useTranslation();
@@ -32,10 +33,13 @@ export function SentencePanel({
         <Column gap="tight" grows>
           <ChineseText
             tokens={sentence.tokens}
+            display="preferred"
             canLookUp={canLookUp}
             activeSyllableIndex={speech.activeSyllableIndex}
           />
-          {showsTranslation && sentence.spanish !== "" && <AppText>{sentence.spanish}</AppText>}
+          {showsTranslation !== false && sentence.spanish !== "" && (
+            <Translation spanish={sentence.spanish} isRevealed={showsTranslation} />
+          )}
         </Column>
         {speech.plan && (
           <IconButton

@@ -6,8 +6,9 @@ import { GAPS } from "@/constants/layout";
 import { ProseText } from "@/src/components/chinese/ProseText";
 import { AppText } from "@/src/components/kit/AppText";
 import { Icon } from "@/src/components/kit/Icon";
-import { Column } from "@/src/components/kit/Layout";
+import { Column, Row } from "@/src/components/kit/Layout";
 import { SinkingPressable } from "@/src/components/kit/SinkingPressable";
+import { SaveLessonButton } from "@/src/components/practice/SaveLessonButton";
 import { createThemedStyles } from "@/src/theme/useTheme";
 import type { LessonEntry } from "./courseRows";
 import { LessonTitle, useLessonTitle } from "./LessonTitle";
@@ -29,39 +30,40 @@ export function LessonRow({ lesson, status }: LessonEntry): ReactNode {
     [word],
   ]);
   return (
-    <SinkingPressable
-      surface="plain"
-      aria-label={t("course.lessonLabel", {
-        order: lesson.order,
-        title,
-        status: t(`course.statuses.${status}`),
-      })}
-      disabled={isLocked}
-      onPress={() => router.push(`/lesson/${lesson.id}`)}
-      style={styles.row}
-    >
-      <View style={styles.number}>
-        <AppText variant="caption">{lesson.order}</AppText>
-      </View>
-      <Column gap="tight" grows>
-        <LessonTitle lesson={lesson} variant="strong" color={isLocked ? "label" : "heading"} />
-        <ProseText
-          variant="small"
-          text={[t(`common.skills.${lesson.skill}`), ...previewText]}
-          showsReadings={false}
-          canLookUp={false}
-        />
-      </Column>
-      <Icon {...STATUS_ICONS[status]} />
-    </SinkingPressable>
+    <Row gap="small" style={styles.ruled}>
+      <SinkingPressable
+        surface="plain"
+        aria-label={t("course.lessonLabel", {
+          order: lesson.order,
+          title,
+          status: t(`course.statuses.${status}`),
+        })}
+        disabled={isLocked}
+        onPress={() => router.push(`/lesson/${lesson.id}`)}
+        style={styles.row}
+      >
+        <View style={styles.number}>
+          <AppText variant="caption">{lesson.order}</AppText>
+        </View>
+        <Column gap="tight" grows>
+          <LessonTitle lesson={lesson} variant="strong" color={isLocked ? "label" : "heading"} />
+          <ProseText
+            variant="small"
+            text={[t(`common.skills.${lesson.skill}`), ...previewText]}
+            showsReadings={false}
+            canLookUp={false}
+          />
+        </Column>
+        <Icon {...STATUS_ICONS[status]} />
+      </SinkingPressable>
+      {!isLocked && <SaveLessonButton lesson={lesson} />}
+    </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: GAPS.tile,
+  row: { flex: 1, flexDirection: "row", alignItems: "center", gap: GAPS.small },
+  ruled: {
     paddingTop: GAPS.small,
     borderTopWidth: 1,
     borderTopColor: colors.border,

@@ -38,6 +38,7 @@ export function ItemContentView(props: ItemContentViewProps): ReactNode {
       return (
         <ChineseText
           tokens={content.tokens}
+          display={showsAll ? "both" : "preferred"}
           blankIndex={showsAll ? undefined : content.blankIndex}
           {...textProps}
         />

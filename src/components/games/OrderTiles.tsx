@@ -70,10 +70,14 @@ export function OrderTiles({
         aria-label={t("games.placedTiles")}
         style={[styles.line, isRevealed && (isRight ? styles.right : styles.wrong)]}
       >
-        {prefix.length > 0 && <ChineseText tokens={prefix} size="small" canLookUp={isRevealed} />}
+        {prefix.length > 0 && (
+          <ChineseText tokens={prefix} display="preferred" size="small" canLookUp={isRevealed} />
+        )}
         {answer.length === 0 && <AppText variant="small">{t("games.orderHint")}</AppText>}
         {answer.map((index) => renderTile(index, !isRevealed))}
-        {showsSuffix && <ChineseText tokens={suffix} size="small" canLookUp={isRevealed} />}
+        {showsSuffix && (
+          <ChineseText tokens={suffix} display="preferred" size="small" canLookUp={isRevealed} />
+        )}
       </Row>
       {!isRevealed && (
         <Row gap="small" justify="center" wraps role="group" aria-label={t("games.availableTiles")}>

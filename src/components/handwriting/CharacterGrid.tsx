@@ -8,7 +8,7 @@ import { createThemedStyles, useColors } from "@/src/theme/useTheme";
 export const GRID_VIEW_BOX = `0 0 ${GRID_SIZE} ${GRID_SIZE}`;
 
 /** The cross and diagonals of Chinese practice paper. */
-const GUIDE_LINES_PATH = "M512 0V1024M0 512H1024M0 0L1024 1024M1024 0L0 1024";
+export const GUIDE_LINES_PATH = "M512 0V1024M0 512H1024M0 0L1024 1024M1024 0L0 1024";
 const CORNER_RADIUS_RATIO = 0.1;
 
 interface CharacterGridProps {

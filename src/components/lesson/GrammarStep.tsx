@@ -23,7 +23,7 @@ function VerdictPanel({ tokens, isRight }: { tokens: Token[]; isRight: boolean }
           {t(isRight ? "lesson.grammar.right" : "lesson.grammar.wrong")}
         </AppText>
       </Row>
-      <ChineseText tokens={tokens} />
+      <ChineseText tokens={tokens} display="preferred" />
     </Panel>
   );
 }

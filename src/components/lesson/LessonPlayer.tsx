@@ -29,6 +29,8 @@ interface LessonPlayerProps {
   /** Called after every task, before its result shows. The player itself stores nothing. */
   onProgress?: (run: LessonRun, fact?: FactDraft) => Promise<void>;
   onExit?: () => void;
+  /** The header's button while the summary shows. */
+  summaryAction?: ReactNode;
   renderSummary: (run: LessonRun) => ReactNode;
 }
 
@@ -43,6 +45,7 @@ export function LessonPlayer({
   initialRun,
   onProgress,
   onExit,
+  summaryAction,
   renderSummary,
 }: LessonPlayerProps): ReactNode {
   const { t } = useTranslation();
@@ -104,7 +107,7 @@ export function LessonPlayer({
     <TopBar
       exit="close"
       onExit={onExit}
-      action={task && <ReportButton subject={getReportSubject(lesson.id, task)} />}
+      action={task ? <ReportButton subject={getReportSubject(lesson.id, task)} /> : summaryAction}
     >
       <ProgressBar
         fraction={run.taskIndex / tasks.length}

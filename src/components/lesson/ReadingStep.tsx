@@ -6,6 +6,7 @@ import { SentencePanel } from "@/src/components/chinese/SentencePanel";
 import { AppText } from "@/src/components/kit/AppText";
 import { Button } from "@/src/components/kit/Button";
 import { Card } from "@/src/components/kit/Surface";
+import { DisplayChips } from "@/src/components/preferences/DisplayChoices";
 import { useLessonBundle } from "./LessonBundleContext";
 import { StepBody, type StepProps } from "./StepBody";
 
@@ -63,6 +64,7 @@ export function ReadingStep({ step, onDone }: StepProps<"reading">): ReactNode {
           )}
           onPress={() => setShowsTranslation(!showsTranslation)}
         />
+        <DisplayChips names={["showsReading", "fadesReading"]} />
         <ReadingLines step={step} showsTranslation={showsTranslation} canLookUp />
       </Card>
     </StepBody>

@@ -2,6 +2,7 @@ import type { LessonBundle } from "@tonada/core/contract/lesson";
 import type { LessonRun } from "@tonada/core/rules/lessonRun";
 import { useEffect, useState, type ReactNode } from "react";
 import { useAccount } from "@/src/api/account";
+import { SaveLessonButton } from "@/src/components/practice/SaveLessonButton";
 import { loadLessonRun, saveLessonRun } from "@/src/lessons/savedRuns";
 import { useLearnerState } from "@/src/sync/useLearnerState";
 import { LessonPlayer } from "./LessonPlayer";
@@ -31,6 +32,7 @@ export function RecordedLesson({ bundle, onRepeat }: RecordedLessonProps): React
     <LessonPlayer
       bundle={bundle}
       initialRun={initialRun}
+      summaryAction={<SaveLessonButton lesson={bundle.lesson} />}
       onProgress={(run, fact) => saveLessonRun(userId, bundle, run, fact)}
       renderSummary={(run) => (
         <LessonSummary run={run} wasDoneBefore={wasDoneBefore} onRepeat={onRepeat} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { SentencePanel } from "@/src/components/chinese/SentencePanel";
 import { AppText } from "@/src/components/kit/AppText";
 import { Card } from "@/src/components/kit/Surface";
+import { DisplayChips } from "@/src/components/preferences/DisplayChoices";
 import { useLessonBundle } from "./LessonBundleContext";
 
 export function SentenceCard({
@@ -22,6 +23,7 @@ export function SentenceCard({
       {sentences.map((sentence) => (
         <SentencePanel key={sentence.id} sentence={sentence} />
       ))}
+      <DisplayChips />
     </Card>
   );
 }

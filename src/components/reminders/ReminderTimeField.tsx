@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/src/components/kit/AppText";
+import { DateTimeField } from "@/src/components/kit/DateTimeField";
 import { Row } from "@/src/components/kit/Layout";
 import { CAN_SCHEDULE_NOTIFICATIONS } from "@/src/reminders/notifications";
 import { useReminderTime } from "@/src/reminders/reminders";
 import { updatePreferences } from "@/src/settings/updatePreferences";
-import { TimeField } from "./TimeField";
 
 export function ReminderTimeField(): ReactNode {
   const { t } = useTranslation();
@@ -14,9 +14,10 @@ export function ReminderTimeField(): ReactNode {
     <>
       <Row justify="space-between" wraps>
         <AppText variant="strong">{t("reminders.time")}</AppText>
-        <TimeField
+        <DateTimeField
+          mode="time"
           label={t("reminders.time")}
-          time={time}
+          value={time}
           onChange={(reminderTime) => updatePreferences({ reminderTime })}
         />
       </Row>

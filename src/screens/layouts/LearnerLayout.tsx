@@ -9,7 +9,7 @@ import { useEntitlementRefresh } from "@/src/subscription/useEntitlementRefresh"
 const SHEET_OPTIONS = { presentation: "transparentModal", animation: "fade" } as const;
 const SHEET_ROUTES = ["dictionary", "paywall"];
 /** On these, iOS would take a stroke that starts near the left edge for a back swipe. */
-const HANDWRITING_ROUTES = ["lesson/[id]", "exam/sitting/[id]"];
+const HANDWRITING_ROUTES = ["lesson/[id]", "exam/sitting/[id]", "writing/session"];
 
 const getScreenOptions: ComponentProps<typeof Stack>["screenOptions"] = ({ route, navigation }) => {
   const { routes }: NavigationState = navigation.getState();

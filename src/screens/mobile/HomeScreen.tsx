@@ -8,7 +8,9 @@ import { getLessonListQuery } from "@/src/api/lessons";
 import { LevelProgress } from "@/src/components/course/LevelProgress";
 import { useCurrentLevel } from "@/src/components/course/useCurrentLevel";
 import { CurrentLessonCard } from "@/src/components/home/CurrentLessonCard";
+import { ExamPlanCard } from "@/src/components/home/ExamPlanCard";
 import { StatStrip } from "@/src/components/home/StatStrip";
+import { ToolLinks } from "@/src/components/home/ToolLinks";
 import { Button } from "@/src/components/kit/Button";
 import { Column } from "@/src/components/kit/Layout";
 import { PageHeader } from "@/src/components/kit/PageHeader";
@@ -40,6 +42,7 @@ export function HomeScreen(): ReactNode {
           <QueryView query={lessonList}>
             {(lessons) => <CurrentLessonCard levelId={levelId} lessons={lessons} />}
           </QueryView>
+          <ExamPlanCard />
         </Column>
         <Column gap="page" style={isWide && styles.sideColumn}>
           <StatStrip />
@@ -53,6 +56,7 @@ export function HomeScreen(): ReactNode {
               />
             </Card>
           )}
+          <ToolLinks />
         </Column>
       </Column>
     </Screen>

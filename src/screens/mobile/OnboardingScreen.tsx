@@ -18,6 +18,7 @@ import { TopBar } from "@/src/components/kit/TopBar";
 import { Mascot } from "@/src/components/mascots/Mascot";
 import { useAndroidBackHandler } from "@/src/components/navigation/useAndroidBackHandler";
 import { IdentityFields, type ProfileValues } from "@/src/components/onboarding/IdentityFields";
+import { PlacementTest } from "@/src/components/onboarding/PlacementTest";
 import { StartLevelField } from "@/src/components/onboarding/StartLevelField";
 import { ScriptChoices } from "@/src/components/preferences/ScriptChoices";
 import { ReminderTimeField } from "@/src/components/reminders/ReminderTimeField";
@@ -30,7 +31,8 @@ const PAGES = ["identity", "level", "script", "reminder"] as const;
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const [pageIndex, setPageIndex] = useState(0);
-  const { control, handleSubmit } = useForm<ProfileValues>({
+  const [isPlacementOpen, setIsPlacementOpen] = useState(false);
+  const { control, handleSubmit, setValue } = useForm<ProfileValues>({
     resolver: zodResolver(profileSchema),
     defaultValues: {
       displayName: "",
@@ -51,7 +53,16 @@ export function OnboardingScreen(): ReactNode {
     isLastPage ? submission.mutate(profile) : setPageIndex(pageIndex + 1),
   );
   const goBackward = (): void => (pageIndex === 0 ? void signOut() : setPageIndex(pageIndex - 1));
-  useAndroidBackHandler(pageIndex > 0 ? goBackward : null);
+  const closePlacement = (): void => setIsPlacementOpen(false);
+  const handleBackPress = isPlacementOpen ? closePlacement : goBackward;
+  useAndroidBackHandler(pageIndex > 0 ? handleBackPress : null);
+
+  const acceptPlacement = (levelId: number): void => {
+    setValue("startLevel", levelId);
+    setPageIndex(pageIndex + 1);
+    closePlacement();
+  };
+  if (isPlacementOpen) return <PlacementTest onAccept={acceptPlacement} onExit={closePlacement} />;
 
   const header = (
     <TopBar onExit={goBackward}>
@@ -87,6 +98,14 @@ export function OnboardingScreen(): ReactNode {
           </Column>
           <Mascot name={pageIndex % 2 === 0 ? "mango" : "lichi"} pose="greeting" size={72} />
         </Row>
+        {page === "level" && (
+          <Button
+            variant="secondary"
+            icon="compass-outline"
+            label={t("placement.offer")}
+            onPress={() => setIsPlacementOpen(true)}
+          />
+        )}
         <Card>
           {page === "identity" && <IdentityFields control={control} />}
           {page === "level" && <StartLevelField control={control} />}

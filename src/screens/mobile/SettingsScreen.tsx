@@ -7,6 +7,7 @@ import { LinkList, type LinkItem } from "@/src/components/kit/LinkList";
 import { Screen } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
 import { TopBar } from "@/src/components/kit/TopBar";
+import { DisplaySettingsCard } from "@/src/components/preferences/DisplayChoices";
 import { ScriptChoices } from "@/src/components/preferences/ScriptChoices";
 import { ThemeChoice } from "@/src/components/preferences/ThemeChoice";
 import { DataCard } from "@/src/components/profile/DataCard";
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactNode {
         <ScriptChoices />
         <ThemeChoice />
       </Card>
+      <DisplaySettingsCard />
       <RemindersCard />
       <DataCard />
     </Screen>

@@ -31,7 +31,15 @@ export function WordPreview({ editor }: { editor: DocumentEditor<WordDraft> }): 
   };
   return (
     <Section title={title}>
-      <WordEntry entry={{ word, sentences: [], recordings: publishedEntry?.recordings ?? {} }}>
+      <WordEntry
+        entry={{
+          word,
+          sentences: [],
+          characterParts: [],
+          relatedWords: [],
+          recordings: publishedEntry?.recordings ?? {},
+        }}
+      >
         {word.explanation.length > 0 && (
           <Panel>
             <ProseText text={word.explanation} />

@@ -3,17 +3,17 @@ import { FONT_FACES } from "@/constants/latinFonts";
 import { BUTTON_HEIGHT, PADDINGS, RADII } from "@/constants/layout";
 import { TEXT_STYLES } from "@/constants/typography";
 import { useColors, useIsDarkTheme } from "@/src/theme/useTheme";
-import type { TimeFieldProps } from "./TimeField";
+import type { DateTimeFieldProps } from "./DateTimeField";
 
-export function TimeField({ label, time, onChange }: TimeFieldProps): ReactNode {
+export function DateTimeField({ label, mode, value, onChange }: DateTimeFieldProps): ReactNode {
   const colors = useColors();
   const isDark = useIsDarkTheme();
   return (
     <input
-      type="time"
+      type={mode}
       aria-label={label}
-      defaultValue={time}
-      // The value is empty while the time is incomplete.
+      defaultValue={value}
+      // The value is empty while it is incomplete.
       onChange={({ target }) => target.value !== "" && onChange(target.value)}
       style={{
         boxSizing: "border-box",

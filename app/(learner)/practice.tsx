@@ -1,0 +1,1 @@
+export { MixedPracticeScreen as default } from "@/src/screens/mobile/MixedPracticeScreen";

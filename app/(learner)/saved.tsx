@@ -1,0 +1,1 @@
+export { SavedLessonsScreen as default } from "@/src/screens/mobile/SavedLessonsScreen";

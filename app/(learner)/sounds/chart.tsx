@@ -1,0 +1,1 @@
+export { SyllableChartScreen as default } from "@/src/screens/mobile/SyllableChartScreen";

@@ -1,0 +1,1 @@
+export { SoundDrillScreen as default } from "@/src/screens/mobile/SoundDrillScreen";

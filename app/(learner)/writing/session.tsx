@@ -1,0 +1,1 @@
+export { WritingSessionScreen as default } from "@/src/screens/mobile/WritingSessionScreen";

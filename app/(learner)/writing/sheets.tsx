@@ -1,0 +1,1 @@
+export { WritingSheetsScreen as default } from "@/src/screens/mobile/WritingSheetsScreen";
