@@ -18,6 +18,7 @@ import * as mediaFile from "@tonada/core/contract/mediaFile";
 import { setPasswordEndpoint } from "@tonada/core/contract/profile";
 import { scorePronunciationEndpoint } from "@tonada/core/contract/pronunciation";
 import { createReportEndpoint } from "@tonada/core/contract/report";
+import { getSoundDrillEndpoint } from "@tonada/core/contract/sound";
 import { submitPurchaseEndpoint } from "@tonada/core/contract/subscription";
 import { syncEndpoint } from "@tonada/core/contract/sync";
 import { updateAccountEndpoint } from "@tonada/core/contract/user";
@@ -70,6 +71,7 @@ function listStudyRequests({ videoId }: SampleData): SampleRequest[] {
     [getCharacterEndpoint, { params: { hanzi: "人" } }],
     [getLeaderboardEndpoint, { query: { scope: "lesson", lessonId, country: "MX" } }],
     [scorePronunciationEndpoint, { ...SPEECH_UPLOAD, body: { ...SPEECH_UPLOAD.body, wordId } }],
+    [getSoundDrillEndpoint, { query: { kind: "tone", id: "3" } }],
     [createReportEndpoint, { body: report }],
   ];
 }
