@@ -3,9 +3,6 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import path from "node:path";
 import { IMMUTABLE_CACHE_CONTROL } from "../media/routes";
 
-/** Paths that are both an endpoint and a screen. The Accept header tells them apart. */
-const SHARED_PATHS = ["/leaderboard"];
-
 /** Expo puts a content hash in the name of each bundle and asset. */
 const CONTENT_HASH_PATTERN = /[0-9a-f]{32}/;
 
@@ -16,8 +13,7 @@ function isPageNavigation({ method, headers }: FastifyRequest): boolean {
 /** Serves Expo's single-page web export, with `index.html` for every screen's URL. */
 export async function registerWebApp(app: FastifyInstance, webDirectory: string): Promise<void> {
   app.addHook("onRequest", async (request, reply) => {
-    if (!request.is404 && !SHARED_PATHS.includes(request.routeOptions.url ?? "")) return;
-    if (!isPageNavigation(request)) return;
+    if (!request.is404 || !isPageNavigation(request)) return;
     reply.headers({ "cache-control": "no-cache", vary: "accept" });
     return reply.sendFile("index.html", webDirectory);
   });

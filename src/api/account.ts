@@ -6,7 +6,7 @@ import {
   type Account,
 } from "@tonada/core/contract/user";
 import { callEndpoint } from "./client";
-import { queryClient, storeQueryData } from "./queryClient";
+import { storeQueryData } from "./queryClient";
 
 export const accountQuery = queryOptions({
   queryKey: ["account"],
@@ -16,10 +16,6 @@ export const accountQuery = queryOptions({
 /** For signed-in screens, which the root layout shows only once the account is loaded. */
 export function useAccount(): Account {
   return useSuspenseQuery(accountQuery).data;
-}
-
-export function getCachedAccount(): Account | undefined {
-  return queryClient.getQueryData(accountQuery.queryKey);
 }
 
 export async function updateAccount(

@@ -15,7 +15,7 @@ import {
   type DatedNotification,
 } from "./notifications";
 
-/** Read again whenever the app returns to the front, as it does from the system's settings. */
+/** Read again whenever the app returns to the foreground, as it does from the system's settings. */
 const permissionQuery = queryOptions({
   queryKey: ["notificationPermission"],
   queryFn: hasNotificationPermission,
@@ -50,7 +50,7 @@ export function useReminderTime(): string {
   return usePreferences((preferences) => preferences.reminderTime ?? DEFAULT_REMINDER_TIME);
 }
 
-/** True when the account wants reminders and this device allows them. */
+/** True when the account has `remindersOn` and this device allows them. */
 export function useAreRemindersOn(): boolean {
   const hasPermission = useQuery(permissionQuery).data === true;
   return usePreferences((preferences) => preferences.remindersOn) && hasPermission;

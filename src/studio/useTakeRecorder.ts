@@ -24,11 +24,11 @@ export function useTakeRecorder(stream: MediaStream): TakeRecorder {
   useEffect(() => {
     if (!recorder) return undefined;
     // Without a time slice, the one event comes at the stop and holds the whole recording.
-    const keepTake = ({ data }: BlobEvent): void => {
+    const handleDataAvailable = ({ data }: BlobEvent): void => {
       setTake({ content: data, url: URL.createObjectURL(data) });
       setRecorder(null);
     };
-    recorder.addEventListener("dataavailable", keepTake);
+    recorder.addEventListener("dataavailable", handleDataAvailable);
     recorder.start();
     const startMs = performance.now();
     const interval = setInterval(() => {
@@ -39,7 +39,7 @@ export function useTakeRecorder(stream: MediaStream): TakeRecorder {
     return () => {
       clearInterval(interval);
       setElapsedSec(0);
-      recorder.removeEventListener("dataavailable", keepTake);
+      recorder.removeEventListener("dataavailable", handleDataAvailable);
       recorder.stop();
     };
   }, [recorder]);

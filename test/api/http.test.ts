@@ -24,7 +24,7 @@ afterAll(async () => {
 const { visitor } = server;
 
 describe("the web app", () => {
-  it.each(["/", "/lesson/123", "/leaderboard?scope=weekly"])("is the page at %s", async (url) => {
+  it.each(["/", "/lesson/123", "/ranking"])("is the page at %s", async (url) => {
     const response = await visitor.get(url, NAVIGATION_HEADERS);
     expect([response.statusCode, response.body]).toEqual([200, PAGE]);
     expect(response.headers["cache-control"]).toBe("no-cache");

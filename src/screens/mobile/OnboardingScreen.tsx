@@ -24,7 +24,6 @@ import { ScriptChoices } from "@/src/components/preferences/ScriptChoices";
 import { ReminderTimeField } from "@/src/components/reminders/ReminderTimeField";
 import { enableReminders } from "@/src/reminders/reminders";
 import { signOut } from "@/src/session/session";
-import { usePreferences } from "@/src/settings/preferences";
 
 const PAGES = ["identity", "level", "script", "reminder"] as const;
 
@@ -43,7 +42,7 @@ export function OnboardingScreen(): ReactNode {
   const submission = useMutation({
     mutationFn: async (profile: ProfileValues) => {
       await enableReminders();
-      await updateAccount({ ...profile, ...usePreferences.getState() });
+      await updateAccount(profile);
     },
   });
 
