@@ -6,7 +6,7 @@ import { exportFile, printPdf } from "./outgoingFiles";
 const mockWrite = jest.fn();
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
   File: jest.fn((directory, name) => ({
@@ -29,6 +29,11 @@ it("shares a cached copy of the file with its type", async () => {
     mimeType: "application/pdf",
     UTI: "com.adobe.pdf",
   });
+});
+
+it("finishes even if the share sheet never reports back", async () => {
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
+  await expect(exportFile(PDF)).resolves.toBeUndefined();
 });
 
 it("does not fail when the print dialog is closed", async () => {

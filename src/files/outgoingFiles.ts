@@ -1,5 +1,7 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { showNotice } from "@/src/components/kit/Notice";
+import { i18n } from "@/src/i18n/i18n";
 import { openPrintDialog } from "./openPrintDialog";
 import type { OutgoingFile } from "./OutgoingFile";
 
@@ -23,7 +25,10 @@ function writeCacheFile({ name, content }: OutgoingFile): string {
 /** Hands `file` to the user through the system's share sheet. */
 export async function exportFile(file: OutgoingFile): Promise<void> {
   const { mimeType } = file;
-  await shareAsync(writeCacheFile(file), { mimeType, UTI: TYPE_IDENTIFIERS[mimeType] });
+  // Not awaited: on iOS it never settles if the user picks a target and then cancels there.
+  shareAsync(writeCacheFile(file), { mimeType, UTI: TYPE_IDENTIFIERS[mimeType] }).catch(() =>
+    showNotice(i18n.t("common.unknownError"), "danger"),
+  );
 }
 
 export async function printPdf(file: OutgoingFile): Promise<void> {

@@ -91,8 +91,6 @@ export function useVideoPlayback(uri: string, { playsOnLoad = false } = {}): Vid
   const togglePlaying = (): void => (isPlaying ? player.pause() : resumeVideo());
   const toggleRate = (): void => {
     player.playbackRate = isSlow ? 1 : SLOW_PLAYBACK_RATE;
-    // On iOS, setting the rate also starts a paused player.
-    if (!isPlaying && !isLoading) player.pause();
     setIsSlow(!isSlow);
   };
 

@@ -90,6 +90,7 @@ test.each([
   ["a unit's sheets", "/writing/sheets?levelId=1&unitNumber=1", /Lección 1/],
   ["My sounds", "/sounds", "Parejas de tonos"],
   ["the syllable chart", "/sounds/chart", "Sin inicial"],
+  ["a sound drill", "/sounds/drill?kind=tone&id=2", "Segundo tono"],
   ["the exam plan", "/exam-plan", "Plan para HSK 1"],
   ["Statistics", "/statistics", "Vocabulario del examen"],
   ["Settings", "/settings", "Hora de estudio"],
@@ -200,15 +201,28 @@ test("asks before leaving an open sitting", async () => {
   expect(screen.getByText("1 de 3")).toBeOnTheScreen();
 });
 
-androidTest("the back button returns to Onboarding's previous page", async () => {
-  await renderApp("/", { userFields: { displayName: null } });
-  await typeText("Nombre", "Ana");
-  fireEvent.press(screen.getByRole("radio", { name: "Perú" }));
-  await pressButton("Continuar");
-  expect(screen.getByText("¿Por dónde empiezas?")).toBeOnTheScreen();
+describe("on Onboarding's level page", () => {
+  beforeEach(async () => {
+    await renderApp("/", { userFields: { displayName: null } });
+    await typeText("Nombre", "Ana");
+    fireEvent.press(screen.getByRole("radio", { name: "Perú" }));
+    await pressButton("Continuar");
+  });
 
-  pressAndroidBack();
-  expect(screen.getByDisplayValue("Ana")).toBeOnTheScreen();
+  test("offers the six levels", () => {
+    expect(screen.getAllByRole("radio")).toHaveLength(6);
+  });
+
+  androidTest("the back button returns to the previous page", () => {
+    pressAndroidBack();
+    expect(screen.getByDisplayValue("Ana")).toBeOnTheScreen();
+  });
+
+  androidTest("the back button closes the placement test", async () => {
+    await pressButton(/Hacer una prueba/);
+    pressAndroidBack();
+    expect(screen.getByText("¿Por dónde empiezas?")).toBeOnTheScreen();
+  });
 });
 
 androidTest("the back button returns from the code form to the e-mail form", async () => {

@@ -6,8 +6,9 @@ import { getExamOverviewEndpoint, getSittingEndpoint } from "@tonada/core/contra
 import { getLeaderboardEndpoint } from "@tonada/core/contract/leaderboard";
 import { getLessonEndpoint, listLessonsEndpoint } from "@tonada/core/contract/lesson";
 import { listLevelsEndpoint } from "@tonada/core/contract/level";
+import { getPlacementTestEndpoint } from "@tonada/core/contract/placement";
 import { setPasswordEndpoint } from "@tonada/core/contract/profile";
-import { listSoundScoresEndpoint } from "@tonada/core/contract/sound";
+import { getSoundDrillEndpoint, listSoundScoresEndpoint } from "@tonada/core/contract/sound";
 import { getLegalLinksEndpoint } from "@tonada/core/contract/subscription";
 import { syncEndpoint } from "@tonada/core/contract/sync";
 import { getAccountEndpoint, updateAccountEndpoint } from "@tonada/core/contract/user";
@@ -72,6 +73,8 @@ const HANDLERS = [
   [listWordsEndpoint, () => ({ words: WORDS })],
   [listLearnerWordsEndpoint, () => ({ words: WORDS.slice(0, 1) })],
   [listSoundScoresEndpoint, () => ({ sounds: [] })],
+  [getSoundDrillEndpoint, () => ({ pairs: [], items: [], recordings: {} })],
+  [getPlacementTestEndpoint, () => ({ questions: [], recordings: {} })],
   [
     getDictionaryEntryEndpoint,
     ({ id }) => ({

@@ -17,7 +17,8 @@ export function Grid({ children, minCellWidth, maxColumnCount = Infinity }: Grid
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const fittingCount = Math.max(Math.floor(width / (minCellWidth * fontScale)), 1);
-  const cellWidth = `${100 / Math.min(fittingCount, maxColumnCount)}%` as const;
+  // Rounded down, because Yoga wraps the last cell when float error takes the sum past 100%.
+  const cellWidth = `${Math.floor(9999 / Math.min(fittingCount, maxColumnCount)) / 100}%` as const;
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {Children.map(children, (child) => (

@@ -3,7 +3,6 @@ import type { LessonSummary } from "@tonada/core/contract/lesson";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "@/src/api/errors";
-import { AppText } from "@/src/components/kit/AppText";
 import { ErrorText } from "@/src/components/kit/ErrorText";
 import { IconButton } from "@/src/components/kit/IconButton";
 import { Column, Row } from "@/src/components/kit/Layout";
@@ -30,11 +29,7 @@ export function LessonSheetRow({ lesson }: { lesson: LessonSummary }): ReactNode
           onPress={() => (hasAccess ? printing.mutate() : openPaywall(lesson.levelId))}
         />
       </Row>
-      {printing.data === false && (
-        <AppText variant="small" role="alert">
-          {t("writing.sheets.noCharacters")}
-        </AppText>
-      )}
+      <ErrorText message={printing.data === false ? t("writing.sheets.noCharacters") : null} />
       <ErrorText message={printing.error && getErrorMessage(printing.error)} />
     </Tile>
   );
