@@ -46,7 +46,7 @@ export async function measureClip(samples: Float32Array, pinyin: string): Promis
   const { overall, coachText } = assessSpeech(frames, target);
   return {
     overall,
-    isPassed: hasSpeech(frames) && overall >= PRONUNCIATION_PASS_SCORE,
+    isPassed: hasSpeech(samples, frames) && overall >= PRONUNCIATION_PASS_SCORE,
     // Only encouragement opens with an exclamation.
     isUncorrected: coachText.startsWith("¡"),
     tone: measurePart(frames, target, "tone"),

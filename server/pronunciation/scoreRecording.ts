@@ -37,6 +37,6 @@ export async function scoreRecording({ content, pinyin }: SpeechInput): Promise<
   if (durationSec < MIN_RECORDING_SEC) return { rejection: "no_speech" };
 
   const frames = await runAcousticModel(samples);
-  if (!hasSpeech(frames)) return { rejection: "no_speech" };
+  if (!hasSpeech(samples, frames)) return { rejection: "no_speech" };
   return { assessment: assessSpeech(frames, parseSyllables(pinyin)), format };
 }

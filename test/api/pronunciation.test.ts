@@ -55,6 +55,15 @@ describe("scoring", () => {
     expect(corrections).toEqual([{ syllableIndex: 0, part: "initial" }]);
   });
 
+  it.each([100, 200, 300])("tells the four tones apart in a voice at %d Hz", async (pitchHz) => {
+    const toneScores = [];
+    for (const spoken of ["ma1", "ma2", "ma3", "ma4"]) {
+      const attempt = await scoreFile(createSpeechWav(spoken, { pitchHz }), "ma2");
+      toneScores.push(...attempt.syllableScores.map(({ tone }) => tone));
+    }
+    expect(toneScores.map((score) => score >= 60)).toEqual([false, true, false, false]);
+  });
+
   it.each([
     ["zhe4 r5 ne5", ["zhe4 r5", "ne5"]],
     ["you3 dian3 r5 leng3", ["you3", "dian3 r5", "leng3"]],

@@ -67,7 +67,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("weights_path", type=Path)
     parser.add_argument("model_directory", type=Path)
-    parser.add_argument("--model-size", choices=MODEL_SIZES, default="large")
+    parser.add_argument("--model-size", choices=MODEL_SIZES, default="small")
     arguments = parser.parse_args()
     model = AcousticModel(MODEL_SIZES[arguments.model_size])
     model.load_state_dict(torch.load(arguments.weights_path))

@@ -10,7 +10,7 @@ import {
 import { sortBy, uniqueBy } from "@tonada/core/course/collections";
 import { computeOverallScore } from "@tonada/core/rules/speechScore";
 import { isCertainError } from "../scoring/calibration";
-import { isDifferentPhrase, type JudgedSyllable } from "../scoring/judgeSyllables";
+import type { JudgedSyllable } from "../scoring/judgeSyllables";
 import { describeError, quoteSyllable } from "./describeError";
 
 type Coaching = Pick<PronunciationAttempt, "coachText" | "corrections">;
@@ -26,8 +26,11 @@ const MAX_CORRECTIONS = 2;
 const EXCELLENT_SCORE = 93;
 const MIN_TIMING_SCORE = 75;
 
-const DIFFERENT_PHRASE_TEXT =
-  "Parece que dijiste otra cosa: oímos una palabra o frase distinta. Escucha el modelo e inténtalo de nuevo.";
+export const DIFFERENT_PHRASE_COACHING: Coaching = {
+  coachText:
+    "Parece que dijiste otra cosa: oímos una palabra o frase distinta. Escucha el modelo e inténtalo de nuevo.",
+  corrections: [],
+};
 const INCOMPLETE_PHRASE_TEXT =
   "Solo oímos una parte, o quizá otra frase. Escucha el modelo y mantén pulsado el botón hasta terminar.";
 
@@ -71,7 +74,6 @@ export function writeCoaching(
   syllables: readonly JudgedSyllable[],
   scores: readonly SyllableScore[],
 ): Coaching {
-  if (isDifferentPhrase(syllables)) return { coachText: DIFFERENT_PHRASE_TEXT, corrections: [] };
   if (syllables.filter(({ isSkipped }) => isSkipped).length > syllables.length / 2) {
     return { coachText: INCOMPLETE_PHRASE_TEXT, corrections: [] };
   }

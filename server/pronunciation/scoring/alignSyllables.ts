@@ -21,6 +21,8 @@ const SYLLABLE_STATES = ["onset", "nucleus", "coda"];
 /** Log-score costs. Raising one makes that explanation of the audio rarer. */
 const SKIP_PENALTY = 7;
 const EXTRA_SYLLABLE_PENALTY = 5;
+/** A syllable with no initial can blend into the previous one and still be there, as in 女儿. */
+const VOWEL_SKIP_PENALTY = 14;
 /**
  * What a frame earns when it sounds like the target's part. A wrong part only earns nothing, so a
  * mispronounced syllable keeps its position.
@@ -51,10 +53,12 @@ export function alignSyllables(frames: AcousticFrames, target: readonly Syllable
   const fillers = [silence, extra];
   const slots = target.map((syllable, index) => {
     const rewards = computeMatchRewards(frames, listAcceptedSounds(syllable, target[index + 1]));
-    return { syllable, fillers, target: { entryPenalty: 0, states, rewards } };
+    const skipPenalty = syllable.initial ? SKIP_PENALTY : VOWEL_SKIP_PENALTY;
+    return { syllable, fillers, skipPenalty, target: { entryPenalty: 0, states, rewards } };
   });
 
-  const { score, visits } = findBestPath([...slots, { fillers }], frames.frameCount, SKIP_PENALTY);
+  const lastSlot = { fillers, skipPenalty: 0 };
+  const { score, visits } = findBestPath([...slots, lastSlot], frames.frameCount);
   const syllables: AlignedSyllable[] = [];
   for (const slot of slots) {
     const visit = visits.find(({ unit }) => unit === slot.target);

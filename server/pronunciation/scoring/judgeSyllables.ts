@@ -6,16 +6,18 @@ import {
   type AcousticFrames,
   type FrameRange,
 } from "../model/acousticFrames";
-import { computeSum } from "../statistics";
+import { computeMean, computeSum } from "../statistics";
 import { listAcceptedSounds, type AcceptedSounds } from "./acceptedSounds";
 import type { AlignedSyllable } from "./alignSyllables";
-import { PASS_LOG_ODDS, UNUSUAL_CONFUSION_WEIGHT } from "./calibration";
+import { getMinPhraseSimilarity, PASS_LOG_ODDS, UNUSUAL_CONFUSION_WEIGHT } from "./calibration";
 import { isUsualConfusion } from "./confusions";
 import { isBeforePause } from "./timing";
 
 export interface PartJudgment {
   /** Log odds relative to the pass mark: negative means that the part is wrong. */
   margin: number;
+  /** The log probability that this was an attempt at the part, right or wrong. */
+  similarity: number;
   expected: string;
   /** The most likely of the wrong sounds. */
   heard: string;
@@ -23,8 +25,10 @@ export interface PartJudgment {
 
 export interface JudgedSyllable extends AlignedSyllable, Record<SyllablePart, PartJudgment> {}
 
-/** Speech is taken for another phrase when more than this share of its sounds are wrong. */
-const MAX_WRONG_SOUND_SHARE = 0.6;
+/** The share of a syllable, from its start, in which each part is judged. */
+const JUDGED_SHARES: Record<SyllablePart, number> = { tone: 1, initial: 0.5, final: 1 };
+/** How much a usual confusion counts as an attempt at the target. */
+const CONFUSION_SIMILARITY = 0.3;
 
 /** The geometric mean over `range`. */
 function computeProbability(logProbabilities: Float32Array, range: FrameRange): number {
@@ -42,19 +46,28 @@ function judgePart(
   accepted: AcceptedSounds[SyllablePart],
 ): PartJudgment {
   const [expected] = accepted;
-  if (aligned.isSkipped) return { margin: -Infinity, expected, heard: "" };
+  if (aligned.isSkipped) return { margin: -Infinity, similarity: -Infinity, expected, heard: "" };
+  const { startFrame } = aligned;
+  const endFrame = startFrame + Math.ceil(JUDGED_SHARES[part] * (aligned.endFrame - startFrame));
   const getProbability = (className: string): number =>
-    computeProbability(getLogProbabilities(frames, part, className), aligned);
+    computeProbability(getLogProbabilities(frames, part, className), { startFrame, endFrame });
+
   const alternatives = CLASS_NAMES[part]
     .filter((className) => !accepted.includes(className))
     .map((className) => {
-      const prior = isUsualConfusion(part, expected, className) ? 1 : UNUSUAL_CONFUSION_WEIGHT;
-      return { className, weight: prior * getProbability(className) };
+      const isUsual = isUsualConfusion(part, expected, className);
+      const weight = (isUsual ? 1 : UNUSUAL_CONFUSION_WEIGHT) * getProbability(className);
+      return { className, isUsual, weight };
     });
-  const odds =
-    computeSum(accepted.map(getProbability)) / computeSum(alternatives.map(({ weight }) => weight));
-  const heard = sortBy(alternatives, ({ weight }) => -weight)[0]?.className ?? "";
-  return { margin: Math.log(odds) - PASS_LOG_ODDS[part], expected, heard };
+  const rightWeight = computeSum(accepted.map(getProbability));
+  const wrongWeight = computeSum(alternatives.map(({ weight }) => weight));
+  const usualWeight = computeSum(alternatives.map(({ isUsual, weight }) => (isUsual ? weight : 0)));
+  return {
+    margin: Math.log(rightWeight / wrongWeight) - PASS_LOG_ODDS[part],
+    similarity: Math.log(rightWeight + CONFUSION_SIMILARITY * usualWeight),
+    expected,
+    heard: sortBy(alternatives, ({ weight }) => -weight)[0]?.className ?? "",
+  };
 }
 
 /** Compares each part of each syllable with the other sounds that could stand there. */
@@ -76,15 +89,12 @@ export function judgeSyllables(
   });
 }
 
-/** A learner's usual confusions do not count: they are attempts at the target. */
 export function isDifferentPhrase(syllables: readonly JudgedSyllable[]): boolean {
-  const spoken = syllables.filter(({ isSkipped }) => !isSkipped);
-  const parts = ["initial", "final"] as const;
-  const wrongSounds = spoken.flatMap((judged) =>
-    parts.filter((part) => {
-      const { margin, expected, heard } = judged[part];
-      return margin < 0 && !isUsualConfusion(part, expected, heard);
-    }),
-  );
-  return wrongSounds.length > MAX_WRONG_SOUND_SHARE * parts.length * spoken.length;
+  // The worst sound is left out, so that one wrong sound never makes another phrase.
+  const similarities = syllables
+    .filter(({ isSkipped }) => !isSkipped)
+    .flatMap(({ initial, final }) => [initial.similarity, final.similarity])
+    .sort((first, second) => first - second)
+    .slice(1);
+  return computeMean(similarities) < getMinPhraseSimilarity(syllables.length);
 }

@@ -1,4 +1,5 @@
 import type { FrameRange } from "../model/acousticFrames";
+import { computeSum } from "../statistics";
 
 /** A left-to-right HMM. */
 export interface Unit {
@@ -13,6 +14,8 @@ export interface Unit {
 export interface Slot {
   fillers: readonly Unit[];
   target?: Unit;
+  /** The cost of leaving `target` out. */
+  skipPenalty: number;
 }
 
 export interface Visit extends FrameRange {
@@ -75,14 +78,14 @@ function listVisits(lastHistory: History | undefined, frameCount: number): Visit
   return visits;
 }
 
-/** Finds the best path through `slots`. A target can be left out at the cost of `skipPenalty`. */
 export function findBestPath(
   slots: readonly Slot[],
   frameCount: number,
-  skipPenalty: number,
 ): { score: number; visits: Visit[] } {
-  const nodes = slots.map(({ fillers, target }, index) => ({
-    entry: { score: -index * skipPenalty, history: undefined } as Path,
+  const skipPenalties = slots.map((slot) => slot.skipPenalty);
+  const nodes = slots.map(({ fillers, target, skipPenalty }, index) => ({
+    skipPenalty,
+    entry: { score: -computeSum(skipPenalties.slice(0, index)), history: undefined } as Path,
     fillers: fillers.map((unit) => new UnitPaths(unit)),
     target: target && new UnitPaths(target),
   }));
@@ -95,7 +98,7 @@ export function findBestPath(
         arriving = pickBetterPath(arriving, filler.getExitPath());
       }
       node.entry = arriving;
-      const skipping = { score: arriving.score - skipPenalty, history: arriving.history };
+      const skipping = { score: arriving.score - node.skipPenalty, history: arriving.history };
       arriving = pickBetterPath(skipping, node.target?.getExitPath() ?? IMPOSSIBLE_PATH);
     }
   }
