@@ -38,5 +38,5 @@ export function getMaxFontScale(fontSize: number): number {
   return Math.min(Math.max(maxFontSize / fontSize, 1), 2);
 }
 
-/** The limit in the top bar and the tab bar, whose height stays fixed. */
+/** The limit in the top bar, the tab bar and bar charts, whose labels cannot wrap. */
 export const BAR_MAX_FONT_SCALE = 1.2;

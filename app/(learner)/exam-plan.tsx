@@ -1,1 +1,3 @@
-export { ExamPlanScreen as default } from "@/src/screens/mobile/ExamPlanScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("ExamPlanScreen");

@@ -1,1 +1,3 @@
-export { MistakesScreen as default } from "@/src/screens/mobile/MistakesScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("MistakesScreen");

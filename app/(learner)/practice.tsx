@@ -1,1 +1,3 @@
-export { MixedPracticeScreen as default } from "@/src/screens/mobile/MixedPracticeScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("MixedPracticeScreen");

@@ -1,1 +1,3 @@
-export { SavedLessonsScreen as default } from "@/src/screens/mobile/SavedLessonsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("SavedLessonsScreen");

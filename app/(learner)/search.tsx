@@ -1,1 +1,3 @@
-export { SearchScreen as default } from "@/src/screens/mobile/SearchScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("SearchScreen");

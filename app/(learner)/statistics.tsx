@@ -1,1 +1,3 @@
-export { StatisticsScreen as default } from "@/src/screens/mobile/StatisticsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("StatisticsScreen");

@@ -26,8 +26,17 @@ export function useNow(): Date {
   return useMemo(() => new Date(epochMinute * millisecondsInMinute), [epochMinute]);
 }
 
+/** Reading the time zone is slow and every row of a list asks, so it is read once a minute. */
+let cachedToday = { epochMinute: NaN, date: "" };
+
+function getToday(): string {
+  const epochMinute = getEpochMinute();
+  if (cachedToday.epochMinute !== epochMinute)
+    cachedToday = { epochMinute, date: getLocalDate(new Date(), getDeviceTimeZone()) };
+  return cachedToday.date;
+}
+
 /** The device's local date, such as `2027-01-08`. */
 export function useToday(): string {
-  const now = useNow();
-  return useMemo(() => getLocalDate(now, getDeviceTimeZone()), [now]);
+  return useSyncExternalStore(subscribeToClock, getToday);
 }

@@ -6,6 +6,8 @@ import { saveLessonRun } from "@/src/lessons/savedRuns";
 import { readSecret } from "@/src/storage/secretStore";
 import { renderApp, settleApp } from "@/test/screens/renderApp";
 import { LESSONS, SITTING_IDS, USER, WORDS } from "@/test/screens/stubData";
+// With a cold cache, transforming every screen inside the first test would exceed its timeout.
+import "./chunks/secondaryScreens";
 
 jest.mock("axios", () => jest.requireActual("@/test/screens/mockAxios").default);
 jest.mock("@/src/storage/secretStore", () =>

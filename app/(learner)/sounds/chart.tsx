@@ -1,1 +1,3 @@
-export { SyllableChartScreen as default } from "@/src/screens/mobile/SyllableChartScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("SyllableChartScreen");

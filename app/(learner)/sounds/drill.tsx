@@ -1,1 +1,3 @@
-export { SoundDrillScreen as default } from "@/src/screens/mobile/SoundDrillScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("SoundDrillScreen");

@@ -1,1 +1,3 @@
-export { SoundsScreen as default } from "@/src/screens/mobile/SoundsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("SoundsScreen");

@@ -1,1 +1,3 @@
-export { WritingScreen as default } from "@/src/screens/mobile/WritingScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("WritingScreen");

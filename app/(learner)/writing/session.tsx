@@ -1,1 +1,3 @@
-export { WritingSessionScreen as default } from "@/src/screens/mobile/WritingSessionScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("WritingSessionScreen");

@@ -1,1 +1,3 @@
-export { WritingSheetsScreen as default } from "@/src/screens/mobile/WritingSheetsScreen";
+import { getSecondaryScreen } from "@/src/screens/chunks/getSecondaryScreen";
+
+export default getSecondaryScreen("WritingSheetsScreen");

@@ -11,16 +11,21 @@ import { Column, Row } from "@/src/components/kit/Layout";
 import { SinkingPressable } from "@/src/components/kit/SinkingPressable";
 import { Tag } from "@/src/components/kit/Tag";
 import { usePreferences } from "@/src/settings/preferences";
-import { createThemedStyles } from "@/src/theme/useTheme";
+import { createThemedStyles, useHasLargeText } from "@/src/theme/useTheme";
 
 function openWord(wordId: string): void {
   Keyboard.dismiss();
   router.navigate({ pathname: "/dictionary", params: { wordId, characterIndex: 0 } });
 }
 
+function Meanings({ word }: { word: WordSummary }): ReactNode {
+  return <AppText variant="small">{word.spanishMeanings.join("; ")}</AppText>;
+}
+
 /** Ruled rows that each open a word's dictionary card. */
 export function WordLinks({ words }: { words: readonly WordSummary[] }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const styles = useStyles();
   const script = usePreferences((preferences) => preferences.script);
   return (
@@ -33,13 +38,16 @@ export function WordLinks({ words }: { words: readonly WordSummary[] }): ReactNo
           onPress={() => openWord(word.id)}
           style={[styles.row, index > 0 && styles.ruled]}
         >
-          <Row gap="card">
+          <Row gap="card" justify="space-between">
             <ChineseText tokens={[createWordToken(word)]} canLookUp={false} />
-            <Column grows>
-              <AppText variant="small">{word.spanishMeanings.join("; ")}</AppText>
-            </Column>
+            {!hasLargeText && (
+              <Column grows>
+                <Meanings word={word} />
+              </Column>
+            )}
             {word.levelId !== null && <Tag label={t("common.level", { levelId: word.levelId })} />}
           </Row>
+          {hasLargeText && <Meanings word={word} />}
         </SinkingPressable>
       ))}
     </View>

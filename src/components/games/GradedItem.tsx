@@ -33,7 +33,7 @@ export function GradedItem({
   children,
 }: GradedItemProps): ReactNode {
   const { t } = useTranslation();
-  const [answer, setAnswer] = useState<Answer>([]);
+  const [draftAnswer, setDraftAnswer] = useState<Answer>([]);
   const submission = useMutation({
     mutationFn: (submitted: Answer) => onAnswer(submitted),
     onSuccess: (_result, submitted) => {
@@ -43,13 +43,14 @@ export function GradedItem({
       );
     },
   });
+  const answer = submission.isSuccess ? submission.variables : draftAnswer;
   const isCorrect = isAnswerCorrect(item, answer);
   const solution = isCorrect ? answer : listAcceptedAnswers(item)[0];
 
   const changeAnswer = (newAnswer: Answer): void => {
     if (submission.isPending) return;
-    setAnswer(newAnswer);
     if (item.kind === "choice") submission.mutate(newAnswer);
+    else setDraftAnswer(newAnswer);
   };
 
   const footer = submission.isSuccess ? (

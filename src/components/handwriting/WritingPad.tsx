@@ -13,9 +13,12 @@ const MIN_SIZE = 220;
 const MAX_SIZE = 460;
 
 function usePadSize(): number {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const availableHeight = Math.max(height - top - bottom - RESERVED_HEIGHT, MIN_SIZE);
+  const availableHeight = Math.max(
+    height - top - bottom - RESERVED_HEIGHT * Math.max(fontScale, 1),
+    MIN_SIZE,
+  );
   return Math.min(width - 2 * PAGE_INSETS.side, availableHeight, MAX_SIZE);
 }
 

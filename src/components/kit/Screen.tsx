@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, type ContentWidth } from "@/constants/layout";
 import { createThemedStyles } from "@/src/theme/useTheme";
@@ -13,6 +13,8 @@ interface ScreenBodyProps {
   isCentered?: boolean;
   /** Scrolls to the end when a growing footer would cover it. */
   keepsEndVisible?: boolean;
+  /** For a body without controls, which a keyboard could not scroll otherwise. */
+  isFocusable?: boolean;
 }
 
 interface ScreenFrameProps {
@@ -20,6 +22,24 @@ interface ScreenFrameProps {
   /** Stays at the top; usually a `TopBar`. */
   header?: ReactNode;
   width?: ContentWidth;
+}
+
+interface ScreenColumnProps extends Pick<ViewProps, "children" | "style"> {
+  width?: ContentWidth;
+}
+
+/** The page's centred column with its side insets. A virtualised list puts each row in one. */
+export function ScreenColumn({ children, width = "column", style }: ScreenColumnProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.column, { maxWidth: CONTENT_WIDTHS[width] }, style]}>{children}</View>
+  );
+}
+
+export function ScreenFooter(columnProps: Omit<ScreenColumnProps, "style">): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, GAPS.card);
+  return <ScreenColumn {...columnProps} style={[styles.footer, { paddingBottom }]} />;
 }
 
 /** The page's background, safe area and fixed header, for a screen that scrolls by its own means. */
@@ -31,7 +51,7 @@ export function ScreenFrame({ children, header, width = "column" }: ScreenFrameP
       behavior="padding"
       style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      {header && <View style={[styles.column, { maxWidth: CONTENT_WIDTHS[width] }]}>{header}</View>}
+      {header && <ScreenColumn width={width}>{header}</ScreenColumn>}
       {children}
     </KeyboardAvoidingView>
   );
@@ -44,6 +64,7 @@ export function ScreenBody({
   width = "column",
   isCentered,
   keepsEndVisible,
+  isFocusable,
 }: ScreenBodyProps): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
@@ -55,6 +76,7 @@ export function ScreenBody({
     <>
       <ScrollView
         ref={scrollRef}
+        tabIndex={isFocusable ? 0 : undefined}
         onLayout={() => keepsEndVisible && scrollRef.current?.scrollToEnd()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -66,11 +88,7 @@ export function ScreenBody({
       >
         {children}
       </ScrollView>
-      {footer && (
-        <View style={[column, styles.footer, { paddingBottom: Math.max(bottom, GAPS.card) }]}>
-          {footer}
-        </View>
-      )}
+      {footer && <ScreenFooter width={width}>{footer}</ScreenFooter>}
     </>
   );
 }

@@ -1,40 +1,42 @@
+import { FlashList } from "@shopify/flash-list";
 import type { StepOfKind } from "@tonada/core/contract/step";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { GAPS } from "@/constants/layout";
 import { ProseText } from "@/src/components/chinese/ProseText";
 import { SentencePanel } from "@/src/components/chinese/SentencePanel";
+import { CardSlice } from "@/src/components/course/CardSlice";
 import { AppText } from "@/src/components/kit/AppText";
 import { Button } from "@/src/components/kit/Button";
+import { ScreenColumn, ScreenFooter } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
 import { DisplayChips } from "@/src/components/preferences/DisplayChoices";
 import { useLessonBundle } from "./LessonBundleContext";
-import { StepBody, type StepProps } from "./StepBody";
+import type { StepProps } from "./StepBody";
 
-interface ReadingLinesProps {
-  step: StepOfKind<"reading">;
+const DRAW_DISTANCE = 150;
+
+interface ReadingLineProps {
+  line: StepOfKind<"reading">["lines"][number];
   showsTranslation: boolean;
   canLookUp: boolean;
 }
 
-function ReadingLines({ step, showsTranslation, canLookUp }: ReadingLinesProps): ReactNode {
-  const { sentences } = useLessonBundle();
-  return step.lines.map(({ speaker, sentenceId }, index) => {
-    const sentence = sentences.find((candidate) => candidate.id === sentenceId);
-    const heading = speaker.length > 0 && (
-      <ProseText variant="small" text={[speaker, ":"]} canLookUp={canLookUp} />
-    );
-    return (
-      sentence && (
-        <SentencePanel
-          key={index}
-          sentence={sentence}
-          heading={heading}
-          showsTranslation={showsTranslation}
-          canLookUp={canLookUp}
-        />
-      )
-    );
-  });
+function ReadingLine({ line, showsTranslation, canLookUp }: ReadingLineProps): ReactNode {
+  const sentence = useLessonBundle().sentences.find(({ id }) => id === line.sentenceId);
+  if (!sentence) return null;
+  const heading = line.speaker.length > 0 && (
+    <ProseText variant="small" text={[line.speaker, ":"]} canLookUp={canLookUp} />
+  );
+  return (
+    <SentencePanel
+      sentence={sentence}
+      heading={heading}
+      showsTranslation={showsTranslation}
+      canLookUp={canLookUp}
+    />
+  );
 }
 
 /** The text again, untranslated, under one of its questions. */
@@ -43,7 +45,9 @@ export function ReadingReference({ step }: { step: StepOfKind<"reading"> }): Rea
   return (
     <Card gap="tile">
       <AppText variant="label">{t("lesson.reading.text")}</AppText>
-      <ReadingLines step={step} showsTranslation={false} canLookUp={false} />
+      {step.lines.map((line, index) => (
+        <ReadingLine key={index} line={line} showsTranslation={false} canLookUp={false} />
+      ))}
     </Card>
   );
 }
@@ -51,9 +55,9 @@ export function ReadingReference({ step }: { step: StepOfKind<"reading"> }): Rea
 export function ReadingStep({ step, onDone }: StepProps<"reading">): ReactNode {
   const { t } = useTranslation();
   const [showsTranslation, setShowsTranslation] = useState(false);
-  return (
-    <StepBody onDone={onDone}>
-      <Card gap="tile">
+  const header = (
+    <ScreenColumn style={styles.header}>
+      <CardSlice part="top">
         <AppText variant="label">{t("common.skills.reading")}</AppText>
         <ProseText variant="statistic" role="heading" text={step.title} showsReadings={false} />
         <Button
@@ -65,8 +69,38 @@ export function ReadingStep({ step, onDone }: StepProps<"reading">): ReactNode {
           onPress={() => setShowsTranslation(!showsTranslation)}
         />
         <DisplayChips names={["showsReading", "fadesReading"]} />
-        <ReadingLines step={step} showsTranslation={showsTranslation} canLookUp />
-      </Card>
-    </StepBody>
+      </CardSlice>
+    </ScreenColumn>
+  );
+
+  // Virtualised, because a switch of script renders every mounted word again.
+  return (
+    <>
+      <FlashList
+        data={step.lines}
+        drawDistance={DRAW_DISTANCE}
+        maxItemsInRecyclePool={0}
+        renderItem={({ item: line, index }) => (
+          <ScreenColumn>
+            <CardSlice part="middle">
+              {/* The key keeps a recycled row from inheriting another line's playback. */}
+              <ReadingLine key={index} line={line} showsTranslation={showsTranslation} canLookUp />
+            </CardSlice>
+          </ScreenColumn>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <ScreenColumn>
+            <CardSlice part="bottom" />
+          </ScreenColumn>
+        }
+      />
+      <ScreenFooter>
+        <Button label={t("common.continue")} onPress={onDone} />
+      </ScreenFooter>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingTop: GAPS.small } });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import Animated, {
   useAnimatedStyle,
@@ -30,9 +30,27 @@ interface MascotProps {
   size?: number;
 }
 
+function MascotDrawing({ name, pose, size }: Required<MascotProps>): ReactNode {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 120 120">
+      <G
+        stroke={MASCOT_COLORS.outline}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        {name === "mango" ? <MangoFigure pose={pose} /> : <LichiFigure pose={pose} />}
+        <PoseAccent pose={pose} />
+      </G>
+    </Svg>
+  );
+}
+
 export function Mascot({ name, pose, size = 96 }: MascotProps): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
+  // The drawing has about 40 shapes, so the verdict beside it is shown first.
+  const drawnPose = useDeferredValue<MascotPose | null>(pose, null);
   const phase = useSharedValue(0);
   const { liftRatio, tiltDeg, durationMs, repeatCount } = MOTIONS[pose];
 
@@ -56,17 +74,7 @@ export function Mascot({ name, pose, size = 96 }: MascotProps): ReactNode {
       aria-label={t(`common.mascots.${pose}`, { name: t(`common.mascots.${name}`) })}
       style={[{ width: size, height: size }, motionStyle]}
     >
-      <Svg width={size} height={size} viewBox="0 0 120 120">
-        <G
-          stroke={MASCOT_COLORS.outline}
-          strokeWidth={2.5}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
-          {name === "mango" ? <MangoFigure pose={pose} /> : <LichiFigure pose={pose} />}
-          <PoseAccent pose={pose} />
-        </G>
-      </Svg>
+      {drawnPose && <MascotDrawing name={name} pose={drawnPose} size={size} />}
     </Animated.View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { GAPS } from "@/constants/layout";
+import { BAR_MAX_FONT_SCALE } from "@/constants/typography";
 import { AppText } from "@/src/components/kit/AppText";
 import { Column, Row } from "@/src/components/kit/Layout";
 import { createThemedStyles } from "@/src/theme/useTheme";
@@ -30,7 +31,12 @@ export function BarChart({ bars }: { bars: { label: string; value: number }[] })
               { height: (MAX_BAR_HEIGHT * value) / maxValue },
             ]}
           />
-          <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            adjustsFontSizeToFit
+          >
             {label}
           </AppText>
         </Column>

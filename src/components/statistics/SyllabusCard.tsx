@@ -21,7 +21,7 @@ export function SyllabusCard({ knownWords }: { knownWords: WordSummary[] }): Rea
         const levelName = t("common.level", { levelId });
         return (
           <Column key={levelId} gap="tight">
-            <Row justify="space-between">
+            <Row gap="tight" justify="space-between" wraps>
               <AppText variant="strong">{levelName}</AppText>
               <AppText variant="small">
                 {t("statistics.syllabus.share", { knownCount, wordCount, percent })}

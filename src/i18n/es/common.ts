@@ -15,6 +15,11 @@ export const common = {
   percent: "{{percent}}%",
   blank: "hueco",
   discardPrompt: { title: "¿Salir sin guardar?", message: "Se perderá lo que escribiste." },
+  crash: {
+    title: "Esta pantalla dejó de funcionar",
+    message:
+      "Lo que ya estudiaste sigue guardado. Si vuelve a pasar, cierra Tonada y ábrela de nuevo.",
+  },
   notFound: {
     title: "Esta página no existe",
     message: "Puede que el enlace esté incompleto o que la página se haya movido.",

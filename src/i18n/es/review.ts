@@ -12,7 +12,7 @@ export const review = {
   noCardsTitle: "Aún no hay nada que repasar",
   noCards: "Las palabras de cada lección vuelven aquí al día siguiente.",
   goHome: "Ir al inicio",
-  stages: { new: "Nuevas", learning: "En curso", review: "Sabidas" },
+  stages: { new: "Nuevas", learning: "En curso", review: "Firmes" },
   question: "¿Cómo suena y qué significa?",
   flip: "Girar la tarjeta: {{hanzi}}",
   reveal: "Mostrar la respuesta",

@@ -4,8 +4,8 @@ import { LEVEL_IDS } from "@tonada/core/contract/level";
 import { canAccessLevel } from "@tonada/core/rules/access";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { CONTENT_WIDTHS, GAPS, PAGE_INSETS } from "@/constants/layout";
+import { StyleSheet } from "react-native";
+import { GAPS } from "@/constants/layout";
 import { useAccount } from "@/src/api/account";
 import { getLessonListQuery, levelsQuery } from "@/src/api/lessons";
 import { CardSlice } from "@/src/components/course/CardSlice";
@@ -15,10 +15,9 @@ import { LevelHeader } from "@/src/components/course/LevelHeader";
 import { UnitCard } from "@/src/components/course/UnitCard";
 import { useCurrentLevel } from "@/src/components/course/useCurrentLevel";
 import { AppText } from "@/src/components/kit/AppText";
-import { Column } from "@/src/components/kit/Layout";
 import { PageHeader } from "@/src/components/kit/PageHeader";
 import { QueryView } from "@/src/components/kit/QueryView";
-import { ScreenFrame } from "@/src/components/kit/Screen";
+import { ScreenColumn, ScreenFrame } from "@/src/components/kit/Screen";
 import { openPaywall } from "@/src/components/premium/openPaywall";
 import { useLearnerState } from "@/src/sync/useLearnerState";
 import { useNow } from "@/src/clock/useNow";
@@ -88,14 +87,14 @@ export function CourseScreen(): ReactNode {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <View style={styles.column}>{renderRow(item)}</View>}
+        renderItem={({ item }) => <ScreenColumn>{renderRow(item)}</ScreenColumn>}
         ListHeaderComponent={
-          <Column gap="page" style={[styles.column, styles.header]}>
+          <ScreenColumn style={styles.header}>
             <PageHeader title={t("common.tabs.course")} />
             <QueryView query={levels}>
               {() => <CourseOverview levelId={currentLevelId} />}
             </QueryView>
-          </Column>
+          </ScreenColumn>
         }
       />
     </ScreenFrame>
@@ -103,11 +102,5 @@ export function CourseScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: "100%",
-    maxWidth: CONTENT_WIDTHS.column,
-    alignSelf: "center",
-    paddingHorizontal: PAGE_INSETS.side,
-  },
-  header: { paddingTop: GAPS.small, paddingBottom: GAPS.page },
+  header: { gap: GAPS.page, paddingTop: GAPS.small, paddingBottom: GAPS.page },
 });

@@ -11,8 +11,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
     <Screen width="form" isCentered>
       <StatusCard
         icon="alert-circle-outline"
-        title={t("common.loadFailedTitle")}
-        message={t("common.unknownError")}
+        title={t("common.crash.title")}
+        message={t("common.crash.message")}
         action={{ label: t("common.retry"), onPress: retry }}
       />
     </Screen>

@@ -26,7 +26,7 @@ export function StatisticsScreen(): ReactNode {
   const countWords = (strength: string): number =>
     cards.filter((card) => getWordStrength(card) === strength).length;
   return (
-    <Screen header={<TopBar title={t("statistics.title")} />}>
+    <Screen header={<TopBar title={t("statistics.title")} />} isFocusable>
       <Column gap="tile">
         <Row align="stretch" wraps>
           <StatTile label={t("statistics.wordCount")} value={cards.length} />

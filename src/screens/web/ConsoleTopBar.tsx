@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Image } from "react-native";
+import { Image, ScrollView } from "react-native";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, RADII } from "@/constants/layout";
 import { ScriptSwitches } from "@/src/components/chinese/ScriptSwitches";
 import { openConsolePage } from "@/src/components/console/kit/consoleNavigation";
@@ -18,7 +18,7 @@ export function ConsoleTopBar({ currentPageName }: { currentPageName: string }):
   const isWide = useIsWideLayout();
 
   const links = (
-    <Row gap="tight" role="navigation" justify="center" wraps grows={isWide} style={styles.links}>
+    <Row gap="tight" role="navigation" justify="center" wraps={isWide} grows={isWide}>
       {CONSOLE_PAGES.map(({ name, labelKey }) => {
         const isCurrent = name === currentPageName;
         return (
@@ -54,7 +54,11 @@ export function ConsoleTopBar({ currentPageName }: { currentPageName: string }):
             onPress={() => router.dismissTo("/")}
           />
         </Row>
-        {!isWide && links}
+        {!isWide && (
+          <ScrollView horizontal style={styles.narrowLinks}>
+            {links}
+          </ScrollView>
+        )}
       </Row>
     </Row>
   );
@@ -67,7 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: PAGE_INSETS.side,
     paddingVertical: GAPS.card,
   },
-  links: { width: "100%" },
+  narrowLinks: { width: "100%" },
   link: { paddingHorizontal: GAPS.card },
   logo: { width: 32, height: 32, borderRadius: RADII.small },
 }));

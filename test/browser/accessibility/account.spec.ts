@@ -19,6 +19,18 @@ test("Welcome and Onboarding are accessible", async ({ page, mailbox }) => {
   }
 });
 
+test("the placement test is accessible", async ({ page, signIn, database }) => {
+  await database.query("update users set display_name = null where id = $1", [(await signIn()).id]);
+  await page.goto("/");
+  await page.getByLabel("Nombre").fill("Ana");
+  await pressButton(page, "Continuar");
+  await pressButton(page, "Hacer una prueba de 3 minutos");
+  await expectAccessible(page, "No lo sé");
+
+  while (await page.getByText("No lo sé").isVisible()) await pressButton(page, "No lo sé");
+  await expectAccessible(page, "Te proponemos empezar en");
+});
+
 test("Profile and its screens are accessible", async ({ page, signIn }) => {
   await signIn({ displayName: "Maximiliano Fernández Quiroga" });
   await expectAccessibleScreens(page, [

@@ -43,6 +43,8 @@ test("the lesson pages are accessible", async ({ page }) => {
     await editor.selectStep(stepName);
     await expectAccessible(page, stepName);
   }
+  await editor.getButton("Vista previa").click();
+  await expectAccessible(page, "Comprobar");
 });
 
 test("the studio is accessible", async ({ page }) => {
