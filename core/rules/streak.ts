@@ -1,5 +1,5 @@
 import type { LearnerState, StudyDay } from "../contract/sync";
-import { addDaysToDate } from "./calendar";
+import { addDaysToDate, countDaysBetween } from "./calendar";
 
 export type Streak = Pick<LearnerState, "streakDays" | "longestStreakDays" | "lastStudyDate">;
 
@@ -13,7 +13,8 @@ export function calculateStreak(studyDays: readonly StudyDay[], earlierStreak = 
   const dates = studyDays.filter((day) => day.xp > 0).map((day) => day.date);
   const streak = { ...earlierStreak };
   for (const date of dates.sort()) {
-    const isConsecutive = streak.lastStudyDate === addDaysToDate(date, -1);
+    const isConsecutive =
+      streak.lastStudyDate !== null && countDaysBetween(streak.lastStudyDate, date) === 1;
     streak.streakDays = isConsecutive ? streak.streakDays + 1 : 1;
     streak.longestStreakDays = Math.max(streak.longestStreakDays, streak.streakDays);
     streak.lastStudyDate = date;

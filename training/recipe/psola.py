@@ -27,7 +27,7 @@ def interpolate_sample(samples: IntArray, position: float) -> float:
 
 
 @njit(cache=True, fastmath=True)
-def resample(samples: IntArray, source_frames: FloatArray) -> FloatArray:
+def resample_audio(samples: IntArray, source_frames: FloatArray) -> FloatArray:
     """Read `samples` at a constant speed between the first and last of `source_frames`."""
     output = np.zeros((len(source_frames) - 1) * HOP_LENGTH, np.float32)
     speed = (source_frames[-1] - source_frames[0]) / (len(source_frames) - 1)

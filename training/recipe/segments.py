@@ -6,7 +6,7 @@ import numpy as np
 from numpy.random import Generator
 
 from recipe.audio import HOP_LENGTH, INT16_SCALE, FloatArray, IntArray
-from recipe.psola import overlap_add, resample
+from recipe.psola import overlap_add, resample_audio
 from recipe.tone_contours import draw_contour, draw_creak_ratios
 from recipe.units import CODA, NUCLEUS, ONSET
 from recipe.utterances import Utterance
@@ -103,13 +103,13 @@ def create_frame_labels(frame_count: int, boundaries: IntArray, labels: IntArray
     return frame_labels
 
 
-def synthesize(
+def synthesize_audio(
     random: Generator, span: Span, voice: Voice, source_frames: FloatArray, pitch_hz: FloatArray
 ) -> FloatArray:
     clip = span.utterance.clip
     samples: FloatArray
     if voice.is_resampled:
-        samples = resample(clip.samples, source_frames)
+        samples = resample_audio(clip.samples, source_frames)
     else:
         source = (clip.samples, clip.pitch_hz, clip.pitch_marks)
         samples = overlap_add(*source, source_frames, pitch_hz, voice.formant_ratio, random)
@@ -131,7 +131,7 @@ def render_span(random: Generator, span: Span, voice: Voice) -> Segment:
         )
     pitch_hz *= voice.pitch_ratio
     labels = create_frame_labels(len(pitch_hz), boundaries, utterance.labels[span.first : span.end])
-    return Segment(synthesize(random, span, voice, source_frames, pitch_hz), labels, pitch_hz)
+    return Segment(synthesize_audio(random, span, voice, source_frames, pitch_hz), labels, pitch_hz)
 
 
 def render_with_random_tone(random: Generator, span: Span, voice: Voice) -> Segment:
@@ -148,7 +148,7 @@ def render_with_random_tone(random: Generator, span: Span, voice: Voice) -> Segm
     semitones = draw_contour(random, tone, positions)
     pitch_hz = is_voiced * utterance.speaker_pitch_hz * voice.pitch_ratio * 2 ** (semitones / 12)
     creak_ratios = draw_creak_ratios(random, semitones)
-    samples = synthesize(random, span, voice, source_frames, pitch_hz * creak_ratios)
+    samples = synthesize_audio(random, span, voice, source_frames, pitch_hz * creak_ratios)
     # A voice is quieter at the bottom of its range.
     gains = 10 ** (random.uniform(0, 0.9) * (semitones - semitones.max()) / 20)
     samples *= np.repeat(gains, HOP_LENGTH)

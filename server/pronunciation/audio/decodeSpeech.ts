@@ -1,6 +1,6 @@
 import decodeAudio from "audio-decode";
 import { detectAudioFormat } from "./audioFormat";
-import { resample } from "./resample";
+import { resampleAudio } from "./resample";
 
 export const SAMPLE_RATE = 16_000;
 
@@ -58,5 +58,5 @@ export async function decodeSpeech(
   }
   if (sampleRate < MIN_INPUT_RATE || sampleRate > MAX_INPUT_RATE) return new Float32Array();
   const samples = mixToMono(blocks, sampleCount).subarray(0, maxDurationSec * sampleRate);
-  return resample(samples, sampleRate, SAMPLE_RATE);
+  return resampleAudio(samples, sampleRate, SAMPLE_RATE);
 }

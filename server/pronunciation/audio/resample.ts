@@ -12,7 +12,11 @@ function createKernel(cutoff: number, radius: number, fraction: number): Float32
   });
 }
 
-export function resample(input: Float32Array, inputRate: number, outputRate: number): Float32Array {
+export function resampleAudio(
+  input: Float32Array,
+  inputRate: number,
+  outputRate: number,
+): Float32Array {
   if (inputRate === outputRate) return input;
   const cutoff = Math.min(1, outputRate / inputRate);
   const radius = Math.ceil(ZERO_CROSSING_COUNT / cutoff);

@@ -11,12 +11,12 @@ const PAUSE_PENALTY_PER_SEC = 50;
 const RESTART_PENALTY = 30;
 /** The longest syllables of natives' slow citation speech. */
 const MAX_SYLLABLE_SEC = 1.1;
-const DRAWL_PENALTY_PER_SEC = 60;
+const EXCESS_DURATION_PENALTY_PER_SEC = 60;
 
 const NEUTRAL_LENGTH_RATIO = 0.7;
 const PHRASE_FINAL_LENGTH_RATIO = 1.2;
-const LONE_SYLLABLE_RANGE_SEC = { min: 0.22, max: 0.9 };
-const LONE_NEUTRAL_RANGE_SEC = { min: 0.12, max: 0.45 };
+const ISOLATED_SYLLABLE_RANGE_SEC = { min: 0.22, max: 0.9 };
+const ISOLATED_NEUTRAL_RANGE_SEC = { min: 0.12, max: 0.45 };
 /** Natural logarithms of the ratio between actual and expected length. Higher is more lenient. */
 const FREE_LENGTH_DEVIATION = 0.2;
 const LENGTH_DEVIATION_SCALE = 0.7;
@@ -56,7 +56,7 @@ export function scoreFluency({ syllables, extras }: Alignment): number[] {
     const pauseSec = previous && !previous.isSkipped ? getGapSec(previous, aligned) : 0;
     const penalty =
       PAUSE_PENALTY_PER_SEC * Math.max(0, pauseSec - freePauseSec) +
-      DRAWL_PENALTY_PER_SEC * Math.max(0, getDurationSec(aligned) - MAX_SYLLABLE_SEC) +
+      EXCESS_DURATION_PENALTY_PER_SEC * Math.max(0, getDurationSec(aligned) - MAX_SYLLABLE_SEC) +
       (restarted.has(aligned) ? RESTART_PENALTY : 0);
     return Math.max(0, Math.round(100 - penalty));
   });
@@ -71,7 +71,7 @@ function scoreLength(aligned: AlignedSyllable, expectedSec: number): number {
 
 function scoreLoneLength(aligned: AlignedSyllable): number {
   const isNeutral = aligned.syllable.tone === NEUTRAL_TONE;
-  const { min, max } = isNeutral ? LONE_NEUTRAL_RANGE_SEC : LONE_SYLLABLE_RANGE_SEC;
+  const { min, max } = isNeutral ? ISOLATED_NEUTRAL_RANGE_SEC : ISOLATED_SYLLABLE_RANGE_SEC;
   return scoreLength(aligned, Math.max(min, Math.min(max, getDurationSec(aligned))));
 }
 

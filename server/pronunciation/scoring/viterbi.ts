@@ -90,16 +90,19 @@ export function findBestPath(
     target: target && new UnitPaths(target),
   }));
   for (let frame = 0; frame < frameCount; frame += 1) {
-    let arriving = IMPOSSIBLE_PATH;
+    let incomingPath = IMPOSSIBLE_PATH;
     for (const node of nodes) {
       node.target?.consumeFrame(frame, node.entry);
       for (const filler of node.fillers) {
         filler.consumeFrame(frame, node.entry);
-        arriving = pickBetterPath(arriving, filler.getExitPath());
+        incomingPath = pickBetterPath(incomingPath, filler.getExitPath());
       }
-      node.entry = arriving;
-      const skipping = { score: arriving.score - node.skipPenalty, history: arriving.history };
-      arriving = pickBetterPath(skipping, node.target?.getExitPath() ?? IMPOSSIBLE_PATH);
+      node.entry = incomingPath;
+      const skipPath = {
+        score: incomingPath.score - node.skipPenalty,
+        history: incomingPath.history,
+      };
+      incomingPath = pickBetterPath(skipPath, node.target?.getExitPath() ?? IMPOSSIBLE_PATH);
     }
   }
   const { score, history } = nodes.at(-1)?.entry ?? IMPOSSIBLE_PATH;
