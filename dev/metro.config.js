@@ -1,4 +1,11 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const config = getDefaultConfig(__dirname);
+
+// Not the whole root: every file that the server stores under .data/ would trigger a refresh.
+const appDirectories = ["app", "assets", "constants", "src"].map((name) =>
+  path.join(__dirname, "..", name),
+);
+
+module.exports = { ...config, watchFolders: [...config.watchFolders, ...appDirectories] };
