@@ -23,6 +23,8 @@ export async function collectLitSyllables(
   page: Page,
   startPlayback: () => Promise<void>,
 ): Promise<LitSyllable[]> {
+  // The loading state has subtitles too, and they are replaced when the video mounts.
+  await page.locator("video").waitFor();
   const collector = await page.getByTestId("subtitles").evaluateHandle((subtitles) => {
     const video = document.querySelector("video");
     const syllables: LitSyllable[] = [];
