@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import { create } from "zustand";
 import { responseStore } from "@/src/api/storedResponses";
 import { createDocumentStore } from "@/src/storage/createDocumentStore";
+import { readJsonDocument } from "@/src/storage/readJsonDocument";
 import { listMediaKeys, removeMedia } from "./mediaStore";
 
 /** The size in bytes of each stored response and media file, by key. Downloads share them. */
@@ -25,8 +26,11 @@ const runExclusively = pLimit(1);
 let areManifestsLoaded = false;
 
 async function loadManifests(): Promise<void> {
-  const documents = await Promise.all((await manifestStore.listKeys()).map(manifestStore.getItem));
-  publishManifests(documents.flatMap((json) => (json ? [JSON.parse(json) as Manifest] : [])));
+  const keys = await manifestStore.listKeys();
+  const manifests = await Promise.all(
+    keys.map((key) => readJsonDocument<Manifest>(manifestStore, key)),
+  );
+  publishManifests(manifests.filter((manifest) => manifest !== null));
   areManifestsLoaded = true;
 }
 
