@@ -4,7 +4,7 @@ import { hanziSchema } from "../contract/character";
 import type { LessonBundle } from "../contract/lesson";
 import type { Recording, RecordingIndex } from "../contract/media";
 import type { Token } from "../contract/text";
-import type { DictionaryEntry, Word } from "../contract/word";
+import type { DictionaryEntry } from "../contract/word";
 import { listLessonItems } from "../rules/answers";
 import { collectReferences } from "./contentReferences";
 
@@ -34,12 +34,6 @@ function listCharacters(words: Pick<Token, "simplified" | "traditional">[]): str
     ...traditional,
   ]);
   return [...new Set(characters)].filter((hanzi) => hanziSchema.safeParse(hanzi).success);
-}
-
-export function listTaughtWords({ lesson, words }: LessonBundle): Word[] {
-  return words.filter(({ id }) =>
-    lesson.steps.some((step) => step.kind === "word" && step.wordId === id),
-  );
 }
 
 /** A review card plays the word and its first sentence. */

@@ -6,6 +6,7 @@ import type { RecordingIndex } from "../contract/media";
 import type { Token } from "../contract/text";
 import type { WordItemContext } from "../course/games/itemFactory";
 import type { PoolWord } from "../course/games/wordPool";
+import { listTaughtWordIds } from "../course/taughtWords";
 
 export type ExamLesson = Pick<LessonSummary, "id" | "skill"> & LessonContent;
 
@@ -32,7 +33,7 @@ export function listGameItems({ games }: ExamLesson, type: GameType): GameItem[]
 }
 
 export function listTaughtWords({ steps }: ExamLesson, { pool }: ExamContext): PoolWord[] {
-  return steps.flatMap((step) => (step.kind === "word" ? (pool.findWord(step.wordId) ?? []) : []));
+  return listTaughtWordIds(steps).flatMap((wordId) => pool.findWord(wordId) ?? []);
 }
 
 /** Null when some sound of `tokens` has no recording. */

@@ -6,7 +6,7 @@ import type { StepOfKind } from "../contract/step";
 import type { Script } from "../contract/user";
 import type { WordSummary } from "../contract/word";
 import { sortBy, uniqueBy } from "../course/collections";
-import { listTaughtWords } from "../course/downloadPlan";
+import { listTaughtWords } from "../course/taughtWords";
 import { listLessonItems } from "../rules/answers";
 import { indexByKey } from "../rules/learnerState";
 import { LESSON_PASS_SCORE } from "../rules/lessonScore";

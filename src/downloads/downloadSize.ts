@@ -1,11 +1,11 @@
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { getVideoEndpoint } from "@tonada/core/contract/media";
 import {
-  listTaughtWords,
   planLessonDownload,
   planWordDownload,
   type DownloadPlan,
 } from "@tonada/core/course/downloadPlan";
+import { listTaughtWords } from "@tonada/core/course/taughtWords";
 import { callEndpoint } from "@/src/api/client";
 import { getLessonQuery } from "@/src/api/lessons";
 import { queryClient } from "@/src/api/queryClient";

@@ -4,11 +4,11 @@ import { getLessonEndpoint } from "@tonada/core/contract/lesson";
 import { getVideoEndpoint } from "@tonada/core/contract/media";
 import { getDictionaryEntryEndpoint } from "@tonada/core/contract/word";
 import {
-  listTaughtWords,
   planLessonDownload,
   planWordDownload,
   type DownloadPlan,
 } from "@tonada/core/course/downloadPlan";
+import { listTaughtWords } from "@tonada/core/course/taughtWords";
 import { indexByKey } from "@tonada/core/rules/learnerState";
 import pLimit from "p-limit";
 import { callEndpoint } from "@/src/api/client";

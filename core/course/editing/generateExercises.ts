@@ -16,7 +16,8 @@ import {
   listWordIds,
 } from "../lessons/collectGameMaterial";
 import { listProseTokens } from "../text/resolveProse";
-import { convertToDraft, listTaughtWordIds } from "./lessonDraft";
+import { convertToDraft } from "./lessonDraft";
+import { listTaughtWordIds } from "../taughtWords";
 
 interface ExerciseContext extends Pick<GameMaterial, "lessonId" | "levelId" | "lastTaughtOrder"> {
   skill: Skill;

@@ -6,10 +6,6 @@ import { groupBy, uniqueBy } from "../collections";
 
 export type DraftContent = Pick<LessonDraft, "steps" | "extraSentences">;
 
-export function listTaughtWordIds(steps: readonly (Step | DraftStep)[]): string[] {
-  return steps.flatMap((step) => (step.kind === "word" ? step.wordId : []));
-}
-
 export function listStepSentences(step: DraftStep): DraftSentence[] {
   if (step.kind === "reading") return step.lines;
   return "sentences" in step ? step.sentences : [];

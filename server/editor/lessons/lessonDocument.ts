@@ -3,7 +3,8 @@ import type { DraftStep, LessonDraft } from "@tonada/core/contract/editor/lesson
 import type { LessonBundle, LessonContent } from "@tonada/core/contract/lesson";
 import type { Token } from "@tonada/core/contract/text";
 import { checkLessonDraft } from "@tonada/core/course/editing/checkLessonDraft";
-import { convertToDraft, listTaughtWordIds } from "@tonada/core/course/editing/lessonDraft";
+import { convertToDraft } from "@tonada/core/course/editing/lessonDraft";
+import { listTaughtWordIds } from "@tonada/core/course/taughtWords";
 import { listHandwritingWords } from "@tonada/core/course/lessons/collectGameMaterial";
 import { eq } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";

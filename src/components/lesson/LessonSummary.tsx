@@ -1,4 +1,5 @@
 import { createWordToken } from "@tonada/core/chinese/tokens";
+import { listTaughtWords } from "@tonada/core/course/taughtWords";
 import type { LessonRun } from "@tonada/core/rules/lessonRun";
 import { LESSON_PASS_SCORE, scoreLesson } from "@tonada/core/rules/lessonScore";
 import { XP_AMOUNTS } from "@tonada/core/rules/xp";
@@ -34,9 +35,7 @@ export function LessonSummary({ run, wasDoneBefore, onRepeat }: LessonSummaryPro
   const { score, passed } = scoreLesson({ steps: lesson.steps, games }, run.results);
   const xp =
     run.correctAnswerCount * XP_AMOUNTS.game + (passed && !wasDoneBefore ? XP_AMOUNTS.lesson : 0);
-  const taughtWords = lesson.steps
-    .filter((step) => step.kind === "word")
-    .flatMap((step) => words.find((word) => word.id === step.wordId) ?? []);
+  const taughtWords = listTaughtWords({ lesson, words });
   const pose = passed ? "celebrating" : "encouraging";
 
   const footer = (
