@@ -1,19 +1,13 @@
 import type { EditorWord } from "../../contract/editor/word";
-import { foldText } from "./foldText";
+import { createWordSearch } from "../../search/wordSearch";
 
-function listSearchTerms(word: EditorWord): string[] {
-  const tonelessPinyin = word.pinyinNumbered.replace(/\d/g, "").replaceAll("v", "u");
-  const forms = [word.simplified, word.traditional, word.pinyinNumbered, tonelessPinyin];
-  return [...forms, ...word.spanishMeanings].map(foldText);
-}
+/** Every keystroke searches the same list, so it is indexed once. */
+const searchesByWords = new WeakMap<readonly EditorWord[], (searchText: string) => EditorWord[]>();
 
-/** Searches both scripts, the pinyin and the meanings. Exact matches come first. */
+/** The dictionary's search, except that an empty `searchText` matches every word. */
 export function searchWords(words: readonly EditorWord[], searchText: string): EditorWord[] {
-  const query = foldText(searchText);
-  if (query === "") return [...words];
-  const matches = words.filter((word) =>
-    listSearchTerms(word).some((term) => term.includes(query)),
-  );
-  const exactMatches = matches.filter((word) => listSearchTerms(word).includes(query));
-  return [...new Set([...exactMatches, ...matches])];
+  if (searchText.trim() === "") return [...words];
+  const search = searchesByWords.get(words) ?? createWordSearch(words);
+  searchesByWords.set(words, search);
+  return search(searchText);
 }

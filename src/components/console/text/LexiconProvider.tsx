@@ -14,6 +14,7 @@ import { ScreenBody } from "@/src/components/kit/Screen";
 
 interface EditorLexicon extends Lexicon {
   /** The published words, in course order. */
+  publishedWords: readonly EditorWord[];
   wordsById: ReadonlyMap<string | null, EditorWord>;
 }
 
@@ -34,7 +35,11 @@ function buildLexicon(
     words.map((word) => ({ key: word.key, token: createWordToken(word) })),
     (hanzi) => formsByHanzi[hanzi] ?? { traditional: hanzi, pinyinNumbered: "" },
   );
-  return { ...lexicon, wordsById: new Map(words.map((word) => [word.id, word])) };
+  return {
+    ...lexicon,
+    publishedWords: words,
+    wordsById: new Map(words.map((word) => [word.id, word])),
+  };
 }
 
 /** Loads the whole lexicon, so that Chinese is split into words as it is typed. */

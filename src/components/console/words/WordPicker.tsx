@@ -34,10 +34,10 @@ export function WordPicker({
   onSelect: (wordId: string) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { wordsById } = useLexicon();
+  const { publishedWords } = useLexicon();
   const [searchText, setSearchText] = useState("");
   const isSearching = searchText.trim() !== "";
-  const results = isSearching ? searchWords([...wordsById.values()], searchText) : [];
+  const results = isSearching ? searchWords(publishedWords, searchText) : [];
 
   const selectWord = (wordId: string): void => {
     setSearchText("");
