@@ -1,16 +1,21 @@
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import type { OutgoingFile } from "./OutgoingFile";
-import { exportFile, printPdf } from "./outgoingFiles";
+import { exportFile, printPdf, removeOutgoingFiles } from "./outgoingFiles";
 
 const mockWrite = jest.fn();
+const mockDeleteDirectory = jest.fn();
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
-  File: jest.fn((directory, name) => ({
-    uri: `${directory}/${name}`,
+  Directory: jest.fn((...segments) => ({
+    exists: true,
+    delete: () => mockDeleteDirectory(segments.join("/")),
+  })),
+  File: jest.fn((...segments) => ({
+    uri: segments.join("/"),
     create: jest.fn(),
     write: mockWrite,
   })),
@@ -25,10 +30,15 @@ const PDF: OutgoingFile = {
 it("shares a cached copy of the file with its type", async () => {
   await exportFile(PDF);
   expect(mockWrite).toHaveBeenCalledWith(PDF.content);
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/diploma.pdf", {
+  expect(shareAsync).toHaveBeenCalledWith("file:///cache/outgoing/diploma.pdf", {
     mimeType: "application/pdf",
     UTI: "com.adobe.pdf",
   });
+});
+
+it("deletes the directory of the cached copies", () => {
+  removeOutgoingFiles();
+  expect(mockDeleteDirectory).toHaveBeenCalledWith("file:///cache/outgoing");
 });
 
 it("finishes even if the share sheet never reports back", async () => {

@@ -1,9 +1,11 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { showNotice } from "@/src/components/kit/Notice";
 import { i18n } from "@/src/i18n/i18n";
 import { openPrintDialog } from "./openPrintDialog";
 import type { OutgoingFile } from "./OutgoingFile";
+
+const DIRECTORY_NAME = "outgoing";
 
 const TYPE_IDENTIFIERS = {
   "application/json": "public.json",
@@ -16,8 +18,8 @@ export const EXPORT_METHOD: "share" | "download" = "share";
 
 /** The file is not deleted afterwards, because on Android the receiving app may read it later. */
 function writeCacheFile({ name, content }: OutgoingFile): string {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, DIRECTORY_NAME, name);
+  file.create({ intermediates: true, overwrite: true });
   file.write(content);
   return file.uri;
 }
@@ -33,4 +35,10 @@ export async function exportFile(file: OutgoingFile): Promise<void> {
 
 export async function printPdf(file: OutgoingFile): Promise<void> {
   await openPrintDialog({ uri: writeCacheFile(file) });
+}
+
+/** Deletes the cached copies of everything that was shared or printed. */
+export function removeOutgoingFiles(): void {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
 }

@@ -20,3 +20,7 @@ export async function printPdf(file: OutgoingFile): Promise<void> {
   // The URL is not revoked, because the new tab reads it again when it prints or reloads.
   window.open(createObjectUrl(file));
 }
+
+export function removeOutgoingFiles(): void {
+  // A browser hands files over from memory, so there are no copies.
+}

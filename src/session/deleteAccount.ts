@@ -2,6 +2,7 @@ import { deleteAccountEndpoint } from "@tonada/core/contract/user";
 import { callEndpoint } from "@/src/api/client";
 import { clearTokens } from "@/src/api/tokens";
 import { removeAllDownloads } from "@/src/downloads/downloads";
+import { removeOutgoingFiles } from "@/src/files/outgoingFiles";
 import { removeLessonRuns } from "@/src/lessons/savedRuns";
 import { createAccountStore } from "@/src/sync/syncSession";
 import { removeAllExamDrafts } from "@/src/exams/examDrafts";
@@ -16,4 +17,5 @@ export async function deleteAccount(userId: string): Promise<void> {
     removeAllDownloads(),
     removeAllExamDrafts(),
   ]);
+  removeOutgoingFiles();
 }
