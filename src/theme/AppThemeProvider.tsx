@@ -2,15 +2,18 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "@react-navigation/native
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import { DARK_COLORS, LIGHT_COLORS } from "@/constants/colors";
 import { usePreferences } from "@/src/settings/preferences";
 import { setColorScheme } from "./setColorScheme";
-import { useColors, useIsDarkTheme } from "./useTheme";
+import { IsDarkThemeContext } from "./useTheme";
 
-/** Carries the theme to what the app does not draw itself: navigation, status bar, native pickers. */
+/** Provides the theme to the components, the navigation, the status bar and native pickers. */
 export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   const theme = usePreferences((preferences) => preferences.theme);
-  const isDark = useIsDarkTheme();
-  const { page } = useColors();
+  const systemScheme = useColorScheme();
+  const isDark = (theme === "system" ? systemScheme : theme) === "dark";
+  const { page } = isDark ? DARK_COLORS : LIGHT_COLORS;
 
   useEffect(() => {
     void setBackgroundColorAsync(page);
@@ -24,7 +27,7 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: page } }}>
       <StatusBar style={isDark ? "light" : "dark"} />
-      {children}
+      <IsDarkThemeContext value={isDark}>{children}</IsDarkThemeContext>
     </ThemeProvider>
   );
 }

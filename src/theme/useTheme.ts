@@ -1,12 +1,13 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from "react-native";
+import { createContext, use } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "@/constants/colors";
 import { LARGE_TEXT_MIN_FONT_SCALE, WIDE_LAYOUT_MIN_WIDTH } from "@/constants/layout";
-import { usePreferences } from "@/src/settings/preferences";
+
+/** A context, because nearly every component reads it and a subscription each is slow to mount. */
+export const IsDarkThemeContext = createContext(false);
 
 export function useIsDarkTheme(): boolean {
-  const theme = usePreferences((preferences) => preferences.theme);
-  const systemScheme = useColorScheme();
-  return (theme === "system" ? systemScheme : theme) === "dark";
+  return use(IsDarkThemeContext);
 }
 
 export function useColors(): Colors {
