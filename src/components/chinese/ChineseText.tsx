@@ -7,6 +7,7 @@ import { LINE_HEIGHT_RATIO } from "./getSizeProps";
 import { groupTokens, type PositionedToken } from "./groupTokens";
 import { HanziRun } from "./HanziRun";
 import { ReadingRun } from "./ReadingRun";
+import { ScriptProvider } from "./ScriptProvider";
 import { useHiddenReadings } from "./useHiddenReadings";
 
 const FONT_SIZES = {
@@ -34,6 +35,13 @@ export interface ChineseTextProps {
   isCentered?: boolean;
 }
 
+function Blank({ fontSize }: { fontSize: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const size = { width: fontSize * 2, height: fontSize * LINE_HEIGHT_RATIO };
+  return <View accessible role="img" aria-label={t("common.blank")} style={[styles.blank, size]} />;
+}
+
 /** Chinese text word by word, each under its reading. It follows both header switches. */
 export function ChineseText({
   tokens,
@@ -45,25 +53,12 @@ export function ChineseText({
   activeSyllableIndex,
   isCentered,
 }: ChineseTextProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const sizes = FONT_SIZES[size];
-  const hanziLineHeight = sizes.hanzi * LINE_HEIGHT_RATIO;
   const hiddenReadings = useHiddenReadings(display === "preferred" ? tokens : []);
 
   const renderToken = ({ token, tokenIndex, firstSyllableIndex }: PositionedToken): ReactNode => {
-    if (tokenIndex === blankIndex) {
-      const blankSize = { width: sizes.hanzi * 2, height: hanziLineHeight };
-      return (
-        <View
-          key={tokenIndex}
-          accessible
-          role="img"
-          aria-label={t("common.blank")}
-          style={[styles.blank, blankSize]}
-        />
-      );
-    }
+    if (tokenIndex === blankIndex) return <Blank key={tokenIndex} fontSize={sizes.hanzi} />;
     const hasReading = token.pinyinNumbered !== "";
     const showsHanzi = token.simplified !== "" && (display !== "reading" || !hasReading);
     const isReadingHidden = display === "hanzi" || hiddenReadings[tokenIndex];
@@ -94,11 +89,13 @@ export function ChineseText({
         isCentered && styles.centered,
       ]}
     >
-      {groupTokens(tokens).map((group, groupIndex) => (
-        <View key={groupIndex} style={styles.group}>
-          {group.map(renderToken)}
-        </View>
-      ))}
+      <ScriptProvider>
+        {groupTokens(tokens).map((group, groupIndex) => (
+          <View key={groupIndex} style={styles.group}>
+            {group.map(renderToken)}
+          </View>
+        ))}
+      </ScriptProvider>
     </View>
   );
 }
@@ -112,7 +109,8 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: 4,
   },
   centered: { justifyContent: "center" },
-  group: { flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
-  word: { alignItems: "center", flexShrink: 1 },
+  // Static, because a browser gives every positioned element a paint layer of its own.
+  group: { position: "static", flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
+  word: { position: "static", alignItems: "center", flexShrink: 1 },
   blank: { borderBottomWidth: 2, borderBottomColor: colors.heading },
 }));

@@ -1,12 +1,12 @@
 import { isPunctuation } from "@tonada/core/chinese/tokens";
 import type { Token } from "@tonada/core/contract/text";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { Text } from "react-native";
 import { HANZI_FONT_FAMILIES } from "@/constants/typography";
-import { usePreferences } from "@/src/settings/preferences";
 import { createThemedStyles } from "@/src/theme/useTheme";
 import { getSizeProps } from "./getSizeProps";
+import { ScriptContext } from "./ScriptProvider";
 
 interface HanziRunProps {
   token: Token;
@@ -14,26 +14,34 @@ interface HanziRunProps {
   fontSize?: number;
 }
 
-/** A component of its own, so that a switch of script skips the words that it leaves unchanged. */
-function CharacterLinks({ token, hanzi }: { token: Token; hanzi: string }): ReactNode {
-  const { wordId, ...forms } = token;
-  // `navigate` swaps the word of an open sheet, where `push` would stack a second sheet on it.
-  const openDictionary = (characterIndex: number): void =>
-    router.navigate({
-      pathname: "/dictionary",
-      params: { ...(wordId ? { wordId } : forms), characterIndex },
-    });
-  return [...hanzi].map((character, characterIndex) => (
-    <Text key={characterIndex} role="link" onPress={() => openDictionary(characterIndex)}>
-      {character}
-    </Text>
-  ));
+interface CharacterLinkProps {
+  token: Token;
+  character: string;
+  characterIndex: number;
 }
 
-/** One word's characters in the current script. Each opens the word's dictionary card. */
+function openDictionary({ wordId, ...forms }: Token, characterIndex: number): void {
+  // `navigate` swaps the word of an open sheet, where `push` would stack a second sheet on it.
+  router.navigate({
+    pathname: "/dictionary",
+    params: { ...(wordId ? { wordId } : forms), characterIndex },
+  });
+}
+
+/** A component of its own, so that a switch of script skips the characters that it leaves unchanged. */
+function CharacterLink({ token, character, characterIndex }: CharacterLinkProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text role="link" onPress={() => openDictionary(token, characterIndex)} style={styles.link}>
+      {character}
+    </Text>
+  );
+}
+
+/** One word's characters in the script of its `ScriptProvider`. Each opens the word's dictionary card. */
 export function HanziRun({ token, canLookUp, fontSize }: HanziRunProps): ReactNode {
   const styles = useStyles();
-  const script = usePreferences((preferences) => preferences.script);
+  const script = use(ScriptContext);
   const { style, maxFontSizeMultiplier } = getSizeProps(fontSize);
   const hanzi = token[script];
   return (
@@ -42,13 +50,18 @@ export function HanziRun({ token, canLookUp, fontSize }: HanziRunProps): ReactNo
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles.text, styles[script], style]}
     >
-      {canLookUp && !isPunctuation(token) ? <CharacterLinks token={token} hanzi={hanzi} /> : hanzi}
+      {canLookUp && !isPunctuation(token)
+        ? [...hanzi].map((character, index) => (
+            <CharacterLink key={index} token={token} character={character} characterIndex={index} />
+          ))
+        : hanzi}
     </Text>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  text: { fontWeight: "normal", color: colors.heading },
+  link: { position: "static" },
+  text: { position: "static", fontWeight: "normal", color: colors.heading },
   simplified: { fontFamily: HANZI_FONT_FAMILIES.simplified },
   traditional: { fontFamily: HANZI_FONT_FAMILIES.traditional },
 }));

@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from "react";
 import { AppText, type AppTextProps } from "@/src/components/kit/AppText";
 import { HanziRun } from "./HanziRun";
 import { ReadingRun } from "./ReadingRun";
+import { ScriptProvider } from "./ScriptProvider";
 
 /** A longer run's reading would bury the Spanish around it. */
 const MAX_ANNOTATED_SYLLABLE_COUNT = 6;
@@ -52,8 +53,10 @@ export function ProseText({
   };
 
   return (
-    <AppText {...textProps}>
-      {text.map((run, index) => (typeof run === "string" ? run : renderRun(run, index)))}
-    </AppText>
+    <ScriptProvider>
+      <AppText {...textProps}>
+        {text.map((run, index) => (typeof run === "string" ? run : renderRun(run, index)))}
+      </AppText>
+    </ScriptProvider>
   );
 }

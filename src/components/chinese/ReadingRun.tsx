@@ -45,7 +45,7 @@ export function ReadingRun({
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[styles[phonetic], { color: colors.label }, style]}
+      style={[styles.text, styles[phonetic], { color: colors.label }, style]}
     >
       {parseSyllables(token.pinyinNumbered).map((syllable, index) => {
         const color = hidesTones ? colors.heading : colors[`tone${syllable.tone}`];
@@ -59,7 +59,10 @@ export function ReadingRun({
               role={canLookUp ? "link" : undefined}
               onPress={canLookUp ? () => openPhonetics(syllable) : undefined}
               testID={isActive ? "active-syllable" : undefined}
-              style={isActive ? { color: colors.card, backgroundColor: color } : { color }}
+              style={[
+                styles.text,
+                isActive ? { color: colors.card, backgroundColor: color } : { color },
+              ]}
             >
               {formatSyllable(syllable)}
             </Text>
@@ -71,6 +74,7 @@ export function ReadingRun({
 }
 
 const styles = StyleSheet.create({
+  text: { position: "static" },
   pinyin: FONT_FACES.bold,
   zhuyin: { fontFamily: HANZI_FONT_FAMILIES.traditional, fontWeight: "normal" },
 });

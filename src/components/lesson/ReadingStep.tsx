@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GAPS } from "@/constants/layout";
 import { ProseText } from "@/src/components/chinese/ProseText";
+import { IsOffscreenContext } from "@/src/components/chinese/ScriptProvider";
 import { SentencePanel } from "@/src/components/chinese/SentencePanel";
 import { CardSlice } from "@/src/components/course/CardSlice";
 import { AppText } from "@/src/components/kit/AppText";
@@ -39,6 +40,16 @@ function ReadingLine({ line, showsTranslation, canLookUp }: ReadingLineProps): R
   );
 }
 
+function ReadingRow({ line, showsTranslation }: Omit<ReadingLineProps, "canLookUp">): ReactNode {
+  return (
+    <ScreenColumn>
+      <CardSlice part="middle">
+        <ReadingLine line={line} showsTranslation={showsTranslation} canLookUp />
+      </CardSlice>
+    </ScreenColumn>
+  );
+}
+
 /** The text again, untranslated, under one of its questions. */
 export function ReadingReference({ step }: { step: StepOfKind<"reading"> }): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +66,7 @@ export function ReadingReference({ step }: { step: StepOfKind<"reading"> }): Rea
 export function ReadingStep({ step, onDone }: StepProps<"reading">): ReactNode {
   const { t } = useTranslation();
   const [showsTranslation, setShowsTranslation] = useState(false);
+  const [visibleLines, setVisibleLines] = useState(step.lines);
   const header = (
     <ScreenColumn style={styles.header}>
       <CardSlice part="top">
@@ -80,13 +92,14 @@ export function ReadingStep({ step, onDone }: StepProps<"reading">): ReactNode {
         data={step.lines}
         drawDistance={DRAW_DISTANCE}
         maxItemsInRecyclePool={0}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleLines(viewableItems.map(({ item }) => item))
+        }
         renderItem={({ item: line, index }) => (
-          <ScreenColumn>
-            <CardSlice part="middle">
-              {/* The key keeps a recycled row from inheriting another line's playback. */}
-              <ReadingLine key={index} line={line} showsTranslation={showsTranslation} canLookUp />
-            </CardSlice>
-          </ScreenColumn>
+          <IsOffscreenContext value={!visibleLines.includes(line)}>
+            {/* The key keeps a recycled row from inheriting another line's playback. */}
+            <ReadingRow key={index} line={line} showsTranslation={showsTranslation} />
+          </IsOffscreenContext>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}

@@ -17,15 +17,26 @@ type PreferenceName = (typeof PREFERENCE_NAMES)[number];
 
 const DEFAULT_CHIP_NAMES: PreferenceName[] = ["showsReading", "showsTranslation", "autoplaysAudio"];
 
-function useToggleProps(): (name: PreferenceName) => ToggleChipProps {
+function useToggleProps(name: PreferenceName): ToggleChipProps {
   const { t } = useTranslation();
-  const preferences = usePreferences();
-  const phonetic = t(`practice.display.phonetics.${preferences.phonetic}`);
-  return (name) => ({
-    label: t(`practice.display.labels.${name}`, { phonetic }),
-    isOn: preferences[name],
-    onChange: (isOn) => updatePreferences({ [name]: isOn }),
-  });
+  const isOn = usePreferences((preferences) => preferences[name]);
+  const phonetic = usePreferences((preferences) => preferences.phonetic);
+  return {
+    label: t(`practice.display.labels.${name}`, {
+      phonetic: t(`practice.display.phonetics.${phonetic}`),
+    }),
+    isOn,
+    onChange: (newIsOn) => updatePreferences({ [name]: newIsOn }),
+  };
+}
+
+function DisplayChip({ name }: { name: PreferenceName }): ReactNode {
+  return <ToggleChip {...useToggleProps(name)} />;
+}
+
+function DisplaySwitch({ name }: { name: PreferenceName }): ReactNode {
+  const { t } = useTranslation();
+  return <SwitchRow hint={t(`practice.display.hints.${name}`)} {...useToggleProps(name)} />;
 }
 
 export function DisplayChips({
@@ -33,11 +44,10 @@ export function DisplayChips({
 }: {
   names?: PreferenceName[];
 }): ReactNode {
-  const getToggleProps = useToggleProps();
   return (
     <Row gap="small" wraps>
       {names.map((name) => (
-        <ToggleChip key={name} {...getToggleProps(name)} />
+        <DisplayChip key={name} name={name} />
       ))}
     </Row>
   );
@@ -45,15 +55,10 @@ export function DisplayChips({
 
 export function DisplaySettingsCard(): ReactNode {
   const { t } = useTranslation();
-  const getToggleProps = useToggleProps();
   return (
     <TitledCard title={t("practice.display.title")}>
       {PREFERENCE_NAMES.map((name) => (
-        <SwitchRow
-          key={name}
-          hint={t(`practice.display.hints.${name}`)}
-          {...getToggleProps(name)}
-        />
+        <DisplaySwitch key={name} name={name} />
       ))}
     </TitledCard>
   );
