@@ -1,7 +1,12 @@
 import { describe, expect, it } from "vitest";
 import type { LessonProgress } from "../contract/sync";
 import type { Account } from "../contract/user";
-import { findNextLesson, getCurrentLevel, listLessonStatuses } from "./lessonOrder";
+import {
+  findNextLesson,
+  getCurrentLevel,
+  getLessonStatus,
+  listLessonStatuses,
+} from "./lessonOrder";
 import { createLessonProgress } from "./lessonProgress";
 
 const lessons = ["a", "b", "c", "d"].map((id) => ({ id }));
@@ -13,6 +18,17 @@ function buildDoneProgress(lessonId: string, levelId = 1, at = "2026-03-01"): Le
 function buildState(...doneLessonIds: string[]): { progress: LessonProgress[] } {
   return { progress: doneLessonIds.map((lessonId) => buildDoneProgress(lessonId)) };
 }
+
+describe("getLessonStatus", () => {
+  it.each([[[]], [["a"]], [["b"]], [["a", "c"]]])(
+    "agrees with the list when %j are done",
+    (doneLessonIds) => {
+      const state = buildState(...doneLessonIds);
+      const statuses = lessons.map((_, index) => getLessonStatus(lessons, index, state));
+      expect(statuses).toEqual(listLessonStatuses(lessons, state));
+    },
+  );
+});
 
 describe("listLessonStatuses", () => {
   it("opens only the first lesson for a new learner", () => {

@@ -23,6 +23,18 @@ export function listLessonStatuses(
   });
 }
 
+/** One entry of `listLessonStatuses`, without indexing all of the learner's progress. */
+export function getLessonStatus(
+  lessons: readonly Pick<LessonSummary, "id">[],
+  index: number,
+  state: ProgressState,
+): LessonStatus | undefined {
+  const previousAndCurrent = lessons.slice(Math.max(index - 1, 0), index + 1);
+  const lessonIds = previousAndCurrent.map(({ id }) => id);
+  const progress = state.progress.filter(({ lessonId }) => lessonIds.includes(lessonId));
+  return listLessonStatuses(previousAndCurrent, { progress }).at(-1);
+}
+
 /** The first lesson that is not done. Null when all are done. */
 export function findNextLesson<Lesson extends Pick<LessonSummary, "id">>(
   lessons: readonly Lesson[],

@@ -5,7 +5,6 @@ import { createPracticeRecord, isNewerRecord } from "../practice/practiceRecords
 import { isAnswerCorrect, listLessonItems } from "./answers";
 import { listEarnedBadges, mergeCelebratedRewards } from "./badges";
 import { getLocalDate } from "./calendar";
-import { indexByKey } from "./learnerState";
 import {
   createLessonProgress,
   gradeRun,
@@ -13,6 +12,7 @@ import {
   type RunOutcome,
 } from "./lessonProgress";
 import type { GradableContent } from "./lessonScore";
+import { ListDraft } from "./ListDraft";
 import { createCard, rateCard, type ZonedInstant } from "./scheduler";
 import { calculateStreak } from "./streak";
 import { addHandwritingToTotals, addProgressToTotals, TOTAL_BY_XP_SOURCE } from "./totals";
@@ -42,15 +42,15 @@ export function gradeFact(fact: Fact, lesson: GradableLesson): FactOutcome {
   return item ? { answer: { levelId, isCorrect: isAnswerCorrect(item, fact.answer) } } : {};
 }
 
-/** A mutable copy of the state, with its lists indexed. */
+/** A mutable copy of the state. */
 interface StateDraft extends Omit<
   LearnerState,
   "cards" | "progress" | "studyDays" | "practiceRecords"
 > {
-  cards: Map<string, ReviewCard>;
-  progress: Map<string, LessonProgress>;
-  studyDays: Map<string, StudyDay>;
-  practiceRecords: Map<string, PracticeRecord>;
+  cards: ListDraft<ReviewCard, "wordId">;
+  progress: ListDraft<LessonProgress, "lessonId">;
+  studyDays: ListDraft<StudyDay, "date">;
+  practiceRecords: ListDraft<PracticeRecord, "key">;
 }
 
 /** `eventCount` is -1 to take an XP event back. */
@@ -59,26 +59,26 @@ function addXp(draft: StateDraft, source: XpSource, instant: ZonedInstant, event
   const date = getLocalDate(instant.at, instant.timeZone);
   draft.xp += amount;
   draft.totals[TOTAL_BY_XP_SOURCE[source]] += eventCount;
-  draft.studyDays.set(date, { date, xp: (draft.studyDays.get(date)?.xp ?? 0) + amount });
+  draft.studyDays.setItem({ date, xp: (draft.studyDays.getItem(date)?.xp ?? 0) + amount });
 }
 
 function addCard(draft: StateDraft, wordId: string, instant: ZonedInstant): void {
-  if (draft.cards.has(wordId)) return;
-  draft.cards.set(wordId, createCard(wordId, instant));
+  if (draft.cards.getItem(wordId)) return;
+  draft.cards.setItem(createCard(wordId, instant));
   draft.totals.cardCount += 1;
 }
 
 function addProgress(draft: StateDraft, progress: LessonProgress): void {
-  const previous = draft.progress.get(progress.lessonId);
+  const previous = draft.progress.getItem(progress.lessonId);
   const next = mergeLessonProgress(previous, progress);
-  draft.progress.set(next.lessonId, next);
+  draft.progress.setItem(next);
   draft.totals = addProgressToTotals(draft.totals, previous, next);
 }
 
 function addPracticeRecord(draft: StateDraft, fact: Fact, outcome: FactOutcome): void {
   const record = createPracticeRecord(fact, outcome);
-  if (record && isNewerRecord(record, draft.practiceRecords.get(record.key))) {
-    draft.practiceRecords.set(record.key, record);
+  if (record && isNewerRecord(record, draft.practiceRecords.getItem(record.key))) {
+    draft.practiceRecords.setItem(record);
   }
 }
 
@@ -102,7 +102,7 @@ const FACT_REDUCERS: FactReducers = {
   examPlanSet: addPracticeRecord,
   lessonFinished(draft, fact, { run }) {
     if (run === undefined) return;
-    const wasDone = draft.progress.get(fact.lessonId)?.status === "done";
+    const wasDone = draft.progress.getItem(fact.lessonId)?.status === "done";
     if (run.passed && !wasDone) addXp(draft, "lesson", fact);
     addProgress(draft, createLessonProgress(fact, run.levelId, run));
     for (const wordId of run.learnedWordIds) addCard(draft, wordId, fact);
@@ -115,15 +115,16 @@ const FACT_REDUCERS: FactReducers = {
     addCard(draft, fact.wordId, fact);
   },
   cardRated(draft, fact) {
-    const card = draft.cards.get(fact.wordId);
+    const card = draft.cards.getItem(fact.wordId);
     const ratedCard = card && rateCard(card, fact);
     if (!ratedCard) return;
-    draft.cards.set(fact.wordId, ratedCard);
+    draft.cards.setItem(ratedCard);
     addXp(draft, "review", fact);
   },
   ratingUndone(draft, fact, { undo }) {
-    if (undo === undefined || draft.cards.get(fact.wordId)?.lastRatingId !== fact.ratingId) return;
-    draft.cards.set(fact.wordId, undo.previousCard);
+    if (undo === undefined || draft.cards.getItem(fact.wordId)?.lastRatingId !== fact.ratingId)
+      return;
+    draft.cards.setItem(undo.previousCard);
     addXp(draft, "review", undo.ratedAt, -1);
   },
   rewardsCelebrated(draft, fact) {
@@ -154,23 +155,23 @@ export function applyPendingFacts(
   const draft: StateDraft = {
     ...state,
     totals: { ...state.totals },
-    cards: indexByKey(state.cards, "wordId"),
-    progress: indexByKey(state.progress, "lessonId"),
-    studyDays: indexByKey(state.studyDays, "date"),
-    practiceRecords: indexByKey(state.practiceRecords, "key"),
+    cards: new ListDraft(state.cards, "wordId"),
+    progress: new ListDraft(state.progress, "lessonId"),
+    studyDays: new ListDraft(state.studyDays, "date"),
+    practiceRecords: new ListDraft(state.practiceRecords, "key"),
   };
   for (const { fact, outcome } of pendingFacts) reduceFact(draft, fact, outcome);
 
-  const studyDays = [...draft.studyDays.values()];
+  const studyDays = draft.studyDays.listItems();
   const streak = calculateStreak(studyDays);
   return {
     ...draft,
     ...streak,
     rank: getRank(draft.xp),
     badges: listEarnedBadges({ ...streak, totals: draft.totals }, state.badges, now),
-    cards: [...draft.cards.values()],
-    progress: [...draft.progress.values()],
+    cards: draft.cards.listItems(),
+    progress: draft.progress.listItems(),
     studyDays,
-    practiceRecords: [...draft.practiceRecords.values()],
+    practiceRecords: draft.practiceRecords.listItems(),
   };
 }

@@ -1,7 +1,8 @@
 import { resolveTimeZone } from "@tonada/core/rules/calendar";
 import { getCalendars } from "expo-localization";
+import { cachePerMinute } from "./epochMinute";
 
-/** Read on every call, because a traveller's time zone changes while the app is running. */
-export function getDeviceTimeZone(): string {
-  return resolveTimeZone(getCalendars()[0].timeZone ?? "UTC") ?? "UTC";
-}
+/** Reading it is slow, but a traveller's time zone changes while the app is running. */
+export const getDeviceTimeZone = cachePerMinute(
+  (): string => resolveTimeZone(getCalendars()[0].timeZone ?? "UTC") ?? "UTC",
+);

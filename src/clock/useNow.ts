@@ -3,6 +3,7 @@ import { getLocalDate } from "@tonada/core/rules/calendar";
 import { millisecondsInMinute } from "date-fns/constants";
 import { useMemo, useSyncExternalStore } from "react";
 import { getDeviceTimeZone } from "./deviceTimeZone";
+import { cachePerMinute, getEpochMinute } from "./epochMinute";
 
 const POLL_INTERVAL_MS = 10_000;
 
@@ -16,25 +17,14 @@ function subscribeToClock(onTick: () => void): () => void {
   };
 }
 
-function getEpochMinute(): number {
-  return Math.floor(Date.now() / millisecondsInMinute);
-}
-
 /** The start of the current minute. */
 export function useNow(): Date {
   const epochMinute = useSyncExternalStore(subscribeToClock, getEpochMinute);
   return useMemo(() => new Date(epochMinute * millisecondsInMinute), [epochMinute]);
 }
 
-/** Reading the time zone is slow and every row of a list asks, so it is read once a minute. */
-let cachedToday = { epochMinute: NaN, date: "" };
-
-function getToday(): string {
-  const epochMinute = getEpochMinute();
-  if (cachedToday.epochMinute !== epochMinute)
-    cachedToday = { epochMinute, date: getLocalDate(new Date(), getDeviceTimeZone()) };
-  return cachedToday.date;
-}
+/** Cached, because every row of a list asks. */
+const getToday = cachePerMinute(() => getLocalDate(new Date(), getDeviceTimeZone()));
 
 /** The device's local date, such as `2027-01-08`. */
 export function useToday(): string {

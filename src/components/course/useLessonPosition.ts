@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import type { LessonSummary } from "@tonada/core/contract/lesson";
-import { listLessonStatuses, type LessonStatus } from "@tonada/core/rules/lessonOrder";
+import { getLessonStatus, type LessonStatus } from "@tonada/core/rules/lessonOrder";
 import { getLessonListQuery } from "@/src/api/lessons";
-import { useLearnerState } from "@/src/sync/useLearnerState";
+import { useFocusedSyncStore } from "@/src/sync/useFocusedSyncStore";
 
 interface LessonPosition {
   status?: LessonStatus;
@@ -11,9 +11,10 @@ interface LessonPosition {
 
 /** Empty until the level's lesson list has loaded. */
 export function useLessonPosition({ id, levelId }: LessonSummary): LessonPosition {
-  const state = useLearnerState();
   const lessons = useQuery(getLessonListQuery(levelId)).data ?? [];
   const index = lessons.findIndex((lesson) => lesson.id === id);
-  if (index < 0) return {};
-  return { status: listLessonStatuses(lessons, state)[index], nextLesson: lessons[index + 1] };
+  const status = useFocusedSyncStore((store) =>
+    getLessonStatus(lessons, index, store.learnerState),
+  );
+  return index < 0 ? {} : { status, nextLesson: lessons[index + 1] };
 }

@@ -1,7 +1,7 @@
 import type { Answer, ItemContent } from "@tonada/core/contract/game";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { Row } from "@/src/components/kit/Layout";
 import { isCompactContent } from "./contentSize";
 import { ItemContentView } from "./ItemContentView";
@@ -15,14 +15,48 @@ export interface AnswerInputProps {
   solution?: Answer;
 }
 
+interface ChoiceOptionProps extends Pick<AnswerInputProps, "onChange"> {
+  content: ItemContent;
+  index: number;
+  mark: OptionMark;
+  canLookUp: boolean;
+  style: ViewStyle;
+}
+
+/** A component of its own, so that a verdict renders only the options that it marks. */
+function ChoiceOption({
+  content,
+  index,
+  mark,
+  canLookUp,
+  onChange,
+  style,
+}: ChoiceOptionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <OptionTile
+      testID={`option-${index}`}
+      mark={mark}
+      accessibilityLabel={
+        content.kind === "strokes" ? t("games.option", { number: index + 1 }) : undefined
+      }
+      onPress={canLookUp ? undefined : () => onChange([index])}
+      style={style}
+    >
+      <ItemContentView content={content} slot="option" isRevealed={canLookUp} />
+    </OptionTile>
+  );
+}
+
 export function ChoiceOptions({
   options,
   answer,
   onChange,
   solution,
 }: AnswerInputProps & { options: ItemContent[] }): ReactNode {
-  const { t } = useTranslation();
   const isRevealed = solution !== undefined;
+  // Turning the buttons into tappable text mounts them again, so the marks are shown first.
+  const canLookUp = useDeferredValue(isRevealed);
   const optionStyle = options.every(isCompactContent) ? styles.halfWidth : styles.fullWidth;
 
   const getMark = (index: number): OptionMark => {
@@ -34,18 +68,15 @@ export function ChoiceOptions({
   return (
     <Row align="stretch" wraps>
       {options.map((option, index) => (
-        <OptionTile
+        <ChoiceOption
           key={index}
-          testID={`option-${index}`}
+          content={option}
+          index={index}
           mark={getMark(index)}
-          accessibilityLabel={
-            option.kind === "strokes" ? t("games.option", { number: index + 1 }) : undefined
-          }
-          onPress={isRevealed ? undefined : () => onChange([index])}
+          canLookUp={canLookUp}
+          onChange={onChange}
           style={optionStyle}
-        >
-          <ItemContentView content={option} slot="option" isRevealed={isRevealed} />
-        </OptionTile>
+        />
       ))}
     </Row>
   );

@@ -62,6 +62,21 @@ test("shows no success when the answer could not be stored", async () => {
   expect(screen.queryByText(/Correcto/)).toBeNull();
 });
 
+test("accepts another tap after the answer could not be stored", async () => {
+  renderItem(choiceItem, jest.fn().mockRejectedValueOnce(new Error("Disk full")));
+  pressButton("gato");
+  await screen.findByText(/No se pudo guardar/);
+  pressButton("gato");
+  expect(await screen.findByText(/Correcto/)).toBeOnTheScreen();
+});
+
+test("ignores a second tap while the answer is being stored", async () => {
+  const onAnswer = renderItem(choiceItem);
+  ["gato", "perro"].forEach(pressButton);
+  await screen.findByText(/Correcto/);
+  expect(onAnswer).toHaveBeenCalledTimes(1);
+});
+
 test("submits tiles in the order in which they were tapped", async () => {
   const onAnswer = renderItem(orderItem);
   ["uno", "dos", "Comprobar"].forEach(pressButton);

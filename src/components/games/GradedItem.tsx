@@ -1,8 +1,7 @@
-import { useMutation } from "@tanstack/react-query";
 import type { Answer, GameItem } from "@tonada/core/contract/game";
 import { isAnswerCorrect, listAcceptedAnswers } from "@tonada/core/rules/answers";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/src/components/kit/AppText";
 import { Button } from "@/src/components/kit/Button";
@@ -34,52 +33,59 @@ export function GradedItem({
 }: GradedItemProps): ReactNode {
   const { t } = useTranslation();
   const [draftAnswer, setDraftAnswer] = useState<Answer>([]);
-  const submission = useMutation({
-    mutationFn: (submitted: Answer) => onAnswer(submitted),
-    onSuccess: (_result, submitted) => {
-      const isRight = isAnswerCorrect(item, submitted);
-      void notificationAsync(
-        isRight ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
-      );
-    },
-  });
-  const answer = submission.isSuccess ? submission.variables : draftAnswer;
+  const [storedAnswer, setStoredAnswer] = useState<Answer>();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  // A ref, because rendering the question again for a write of a few milliseconds delays the verdict.
+  const isSubmittedRef = useRef(false);
+  const isAnswered = storedAnswer !== undefined;
+  const answer = storedAnswer ?? draftAnswer;
   const isCorrect = isAnswerCorrect(item, answer);
   const solution = isCorrect ? answer : listAcceptedAnswers(item)[0];
 
-  const changeAnswer = (newAnswer: Answer): void => {
-    if (submission.isPending) return;
-    if (item.kind === "choice") submission.mutate(newAnswer);
-    else setDraftAnswer(newAnswer);
+  const submitAnswer = async (newAnswer: Answer): Promise<void> => {
+    if (isSubmittedRef.current) return;
+    isSubmittedRef.current = true;
+    try {
+      await onAnswer(newAnswer);
+    } catch {
+      isSubmittedRef.current = false;
+      setHasSaveFailed(true);
+      return;
+    }
+    setStoredAnswer(newAnswer);
+    void notificationAsync(
+      isAnswerCorrect(item, newAnswer)
+        ? NotificationFeedbackType.Success
+        : NotificationFeedbackType.Error,
+    );
   };
 
-  const footer = submission.isSuccess ? (
+  const footer = isAnswered ? (
     <>
       <AnswerFeedback isCorrect={isCorrect} xp={xp} explanation={item.explanation} />
       <Button label={t("common.continue")} onPress={onDone} />
     </>
   ) : (
     <>
-      <ErrorText message={submission.error && t("lesson.saveFailed")} />
+      <ErrorText message={hasSaveFailed ? t("lesson.saveFailed") : null} />
       {item.kind === "order" && (
         <Button
           label={t("games.check")}
           isDisabled={answer.length < item.tiles.length}
-          isBusy={submission.isPending}
-          onPress={() => submission.mutate(answer)}
+          onPress={() => void submitAnswer(answer)}
         />
       )}
     </>
   );
 
   return (
-    <ScreenBody footer={footer} keepsEndVisible={submission.isSuccess && !children}>
+    <ScreenBody footer={footer} keepsEndVisible={isAnswered && !children}>
       {isRetry && <AppText variant="label">{t("games.retry")}</AppText>}
       <QuestionView
         question={item}
         answer={answer}
-        onChange={changeAnswer}
-        solution={submission.isSuccess ? solution : undefined}
+        onChange={item.kind === "choice" ? submitAnswer : setDraftAnswer}
+        solution={isAnswered ? solution : undefined}
       />
       {children}
     </ScreenBody>

@@ -1,5 +1,5 @@
 import type { ItemContent } from "@tonada/core/contract/game";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChineseText, type ChineseTextSize } from "@/src/components/chinese/ChineseText";
 import { ProseText } from "@/src/components/chinese/ProseText";
@@ -29,7 +29,9 @@ function getTextSize({ content, slot }: ItemContentViewProps): ChineseTextSize {
 export function ItemContentView(props: ItemContentViewProps): ReactNode {
   const { content, slot, isRevealed, isBesideText } = props;
   const { t } = useTranslation();
-  const textProps = { size: getTextSize(props), canLookUp: isRevealed, isCentered: true };
+  // Links look like plain text, so they can be mounted after the verdict shows.
+  const canLookUp = useDeferredValue(isRevealed);
+  const textProps = { size: getTextSize(props), canLookUp, isCentered: true };
   // Options keep their form after the answer, so that nothing moves under the finger.
   const showsAll = isRevealed && slot === "prompt";
 
@@ -79,7 +81,7 @@ export function ItemContentView(props: ItemContentViewProps): ReactNode {
           variant={slot === "prompt" ? "paragraph" : "strong"}
           color="heading"
           showsReadings={showsAll}
-          canLookUp={isRevealed}
+          canLookUp={canLookUp}
           isCentered
         />
       );

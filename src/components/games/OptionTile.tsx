@@ -25,6 +25,16 @@ interface OptionTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function MarkIcon({ mark }: { mark: keyof typeof MARK_ICONS }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="img" aria-label={t(`games.marks.${mark}`)} style={styles.mark}>
+      <Icon {...MARK_ICONS[mark]} />
+    </View>
+  );
+}
+
 export function OptionTile({
   children,
   mark = "none",
@@ -33,14 +43,9 @@ export function OptionTile({
   testID,
   style,
 }: OptionTileProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const tileStyle = [styles.tile, mark !== "none" && styles[mark], style];
-  const markIcon = mark !== "none" && (
-    <View accessible role="img" aria-label={t(`games.marks.${mark}`)} style={styles.mark}>
-      <Icon {...MARK_ICONS[mark]} />
-    </View>
-  );
+  const markIcon = mark !== "none" && <MarkIcon mark={mark} />;
 
   if (!onPress) {
     return (

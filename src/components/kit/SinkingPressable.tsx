@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { MIN_TARGET_SIZE, RADII, SHADOWS } from "@/constants/layout";
 import { createThemedStyles } from "@/src/theme/useTheme";
@@ -21,13 +21,10 @@ export function SinkingPressable({
   ...pressableProps
 }: SinkingPressableProps): ReactNode {
   const styles = useStyles();
-  const [phase, setPhase] = useState<"idle" | "pressed" | "released">("idle");
+  const [isSunk, setIsSunk] = useState(false);
+  const releaseTimeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(() => {
-    if (phase !== "released") return undefined;
-    const timeout = setTimeout(() => setPhase("idle"), RELEASE_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [phase]);
+  useEffect(() => () => clearTimeout(releaseTimeoutRef.current), []);
 
   const sunkStyle = surface === "plain" ? styles.sunkPlain : styles.sunk;
   return (
@@ -35,14 +32,15 @@ export function SinkingPressable({
       role="button"
       {...pressableProps}
       onPressIn={(event) => {
-        setPhase("pressed");
+        clearTimeout(releaseTimeoutRef.current);
+        setIsSunk(true);
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        setPhase("released");
+        releaseTimeoutRef.current = setTimeout(() => setIsSunk(false), RELEASE_DELAY_MS);
         onPressOut?.(event);
       }}
-      style={[styles.base, styles[surface], style, phase !== "idle" && sunkStyle]}
+      style={[styles.base, styles[surface], style, isSunk && sunkStyle]}
     />
   );
 }

@@ -8,10 +8,8 @@ import {
   type LessonRun,
   type RunTask,
 } from "@tonada/core/rules/lessonRun";
-import { XP_AMOUNTS } from "@tonada/core/rules/xp";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { GradedItem } from "@/src/components/games/GradedItem";
 import { showNotice } from "@/src/components/kit/Notice";
 import { ProgressBar } from "@/src/components/kit/ProgressBar";
 import { ScreenFrame } from "@/src/components/kit/Screen";
@@ -19,8 +17,8 @@ import { TopBar } from "@/src/components/kit/TopBar";
 import { ReportButton } from "@/src/components/reports/ReportButton";
 import { RecordingsContext } from "@/src/media/useNativeSpeech";
 import type { FactDraft } from "@tonada/core/contract/fact";
+import { ItemTask } from "./ItemTask";
 import { LessonBundleContext } from "./LessonBundleContext";
-import { ReadingReference } from "./ReadingStep";
 import { TeachingStepView, type StepOutcome } from "./TeachingStepView";
 
 interface LessonPlayerProps {
@@ -32,6 +30,10 @@ interface LessonPlayerProps {
   /** The header's button while the summary shows. */
   summaryAction?: ReactNode;
   renderSummary: (run: LessonRun) => ReactNode;
+}
+
+function listTasks({ lesson, games }: LessonBundle, run: LessonRun): RunTask[] {
+  return listRunTasks({ steps: lesson.steps, games }, run);
 }
 
 function getReportSubject(lessonId: string, task: RunTask): ReportSubject {
@@ -49,12 +51,11 @@ export function LessonPlayer({
   renderSummary,
 }: LessonPlayerProps): ReactNode {
   const { t } = useTranslation();
-  const { lesson, games, recordings } = bundle;
+  const { lesson, recordings } = bundle;
+  const [latestRun, setLatestRun] = useState(initialRun);
+  // It trails `latestRun` while an answered item still shows its verdict.
   const [run, setRun] = useState(initialRun);
-  // It trails `run.taskIndex` while an answered item still shows its verdict.
-  const [visibleTaskIndex, setVisibleTaskIndex] = useState(initialRun.taskIndex);
-  const tasks = listRunTasks({ steps: lesson.steps, games }, run);
-  const task = tasks[visibleTaskIndex];
+  const task = useMemo(() => listTasks(bundle, run)[run.taskIndex], [bundle, run]);
 
   const submitAnswer = async (item: GameItem, answer: Answer): Promise<void> => {
     const nextRun = answerItem(run, item, answer);
@@ -66,14 +67,14 @@ export function LessonPlayer({
       itemId: item.id,
       answer,
     });
-    setRun(nextRun);
+    setLatestRun(nextRun);
   };
 
   const finishStep = async ({ results, fact }: StepOutcome = {}): Promise<void> => {
     const nextRun = completeTask(run, results);
     await onProgress?.(nextRun, fact);
+    setLatestRun(nextRun);
     setRun(nextRun);
-    setVisibleTaskIndex(nextRun.taskIndex);
   };
 
   const renderTask = (): ReactNode => {
@@ -81,7 +82,7 @@ export function LessonPlayer({
     if (task.kind !== "item") {
       return (
         <TeachingStepView
-          key={visibleTaskIndex}
+          key={run.taskIndex}
           step={task}
           onDone={(outcome) =>
             finishStep(outcome).catch(() => showNotice(t("lesson.saveFailed"), "danger"))
@@ -90,16 +91,12 @@ export function LessonPlayer({
       );
     }
     return (
-      <GradedItem
-        key={visibleTaskIndex}
-        item={task.item}
-        xp={XP_AMOUNTS.game}
-        isRetry={task.isRetry}
-        onAnswer={(answer) => submitAnswer(task.item, answer)}
-        onDone={() => setVisibleTaskIndex(run.taskIndex)}
-      >
-        {task.reading && <ReadingReference step={task.reading} />}
-      </GradedItem>
+      <ItemTask
+        key={run.taskIndex}
+        task={task}
+        onAnswer={submitAnswer}
+        onDone={() => setRun(latestRun)}
+      />
     );
   };
 
@@ -110,7 +107,7 @@ export function LessonPlayer({
       action={task ? <ReportButton subject={getReportSubject(lesson.id, task)} /> : summaryAction}
     >
       <ProgressBar
-        fraction={run.taskIndex / tasks.length}
+        fraction={latestRun.taskIndex / listTasks(bundle, latestRun).length}
         accessibilityLabel={t("lesson.progress")}
       />
     </TopBar>

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { useAccount } from "@/src/api/account";
 import { SaveLessonButton } from "@/src/components/practice/SaveLessonButton";
 import { loadLessonRun, saveLessonRun } from "@/src/lessons/savedRuns";
-import { useLearnerState } from "@/src/sync/useLearnerState";
+import { useSyncStore } from "@/src/sync/syncSession";
 import { LessonPlayer } from "./LessonPlayer";
 import { LessonSummary } from "./LessonSummary";
 
@@ -13,14 +13,16 @@ interface RecordedLessonProps {
   onRepeat: () => void;
 }
 
+function isLessonDone(lessonId: string): boolean {
+  const { progress } = useSyncStore.getState().learnerState;
+  return progress.some((entry) => entry.lessonId === lessonId && entry.status === "done");
+}
+
 /** One run of a lesson that resumes where it was left and records the learner's work. */
 export function RecordedLesson({ bundle, onRepeat }: RecordedLessonProps): ReactNode {
   const { id: lessonId, version } = bundle.lesson;
   const userId = useAccount().user.id;
-  const { progress } = useLearnerState();
-  const [wasDoneBefore] = useState(() =>
-    progress.some((entry) => entry.lessonId === lessonId && entry.status === "done"),
-  );
+  const [wasDoneBefore] = useState(() => isLessonDone(lessonId));
   const [initialRun, setInitialRun] = useState<LessonRun>();
 
   useEffect(() => {

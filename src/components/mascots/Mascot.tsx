@@ -1,5 +1,6 @@
 import { useDeferredValue, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -46,11 +47,9 @@ function MascotDrawing({ name, pose, size }: Required<MascotProps>): ReactNode {
   );
 }
 
-export function Mascot({ name, pose, size = 96 }: MascotProps): ReactNode {
+function AnimatedMascot({ name, pose, size }: Required<MascotProps>): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  // The drawing has about 40 shapes, so the verdict beside it is shown first.
-  const drawnPose = useDeferredValue<MascotPose | null>(pose, null);
   const phase = useSharedValue(0);
   const { liftRatio, tiltDeg, durationMs, repeatCount } = MOTIONS[pose];
 
@@ -74,7 +73,14 @@ export function Mascot({ name, pose, size = 96 }: MascotProps): ReactNode {
       aria-label={t(`common.mascots.${pose}`, { name: t(`common.mascots.${name}`) })}
       style={[{ width: size, height: size }, motionStyle]}
     >
-      {drawnPose && <MascotDrawing name={name} pose={drawnPose} size={size} />}
+      <MascotDrawing name={name} pose={pose} size={size} />
     </Animated.View>
   );
+}
+
+export function Mascot({ name, pose, size = 96 }: MascotProps): ReactNode {
+  // The drawing has about 40 shapes, so the verdict beside it is shown first.
+  const drawnPose = useDeferredValue<MascotPose | null>(pose, null);
+  if (!drawnPose) return <View style={{ width: size, height: size }} />;
+  return <AnimatedMascot name={name} pose={drawnPose} size={size} />;
 }
