@@ -23,7 +23,7 @@ export function useNow(): Date {
   return useMemo(() => new Date(epochMinute * millisecondsInMinute), [epochMinute]);
 }
 
-/** Cached, because every row of a list asks. */
+/** Cached, because every row of a list calls it. */
 const getToday = cachePerMinute(() => getLocalDate(new Date(), getDeviceTimeZone()));
 
 /** The device's local date, such as `2027-01-08`. */

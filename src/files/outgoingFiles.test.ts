@@ -36,8 +36,8 @@ it("shares a cached copy of the file with its type", async () => {
   });
 });
 
-it("deletes the directory of the cached copies", () => {
-  removeOutgoingFiles();
+it("deletes the directory of the cached copies", async () => {
+  await removeOutgoingFiles();
   expect(mockDeleteDirectory).toHaveBeenCalledWith("file:///cache/outgoing");
 });
 

@@ -38,7 +38,7 @@ export async function printPdf(file: OutgoingFile): Promise<void> {
 }
 
 /** Deletes the cached copies of everything that was shared or printed. */
-export function removeOutgoingFiles(): void {
+export async function removeOutgoingFiles(): Promise<void> {
   const directory = new Directory(Paths.cache, DIRECTORY_NAME);
   if (directory.exists) directory.delete();
 }

@@ -21,6 +21,6 @@ export async function printPdf(file: OutgoingFile): Promise<void> {
   window.open(createObjectUrl(file));
 }
 
-export function removeOutgoingFiles(): void {
-  // A browser hands files over from memory, so there are no copies.
+export async function removeOutgoingFiles(): Promise<void> {
+  // Object URLs are held in memory, so there are no cached files.
 }

@@ -16,6 +16,6 @@ export async function deleteAccount(userId: string): Promise<void> {
     removeLessonRuns(userId),
     removeAllDownloads(),
     removeAllExamDrafts(),
+    removeOutgoingFiles(),
   ]);
-  removeOutgoingFiles();
 }

@@ -9,6 +9,7 @@ import { HanziRun } from "./HanziRun";
 import { ReadingRun } from "./ReadingRun";
 import { ScriptProvider } from "./ScriptProvider";
 import { useHiddenReadings } from "./useHiddenReadings";
+import { STATIC_POSITION } from "./staticPosition";
 
 const FONT_SIZES = {
   small: { hanzi: 19, reading: 12, loneReading: 15 },
@@ -109,8 +110,7 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: 4,
   },
   centered: { justifyContent: "center" },
-  // Static, because a browser gives every positioned element a paint layer of its own.
-  group: { position: "static", flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
-  word: { position: "static", alignItems: "center", flexShrink: 1 },
-  blank: { borderBottomWidth: 2, borderBottomColor: colors.heading },
+  group: { ...STATIC_POSITION, flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
+  word: { ...STATIC_POSITION, alignItems: "center", flexShrink: 1 },
+  blank: { ...STATIC_POSITION, borderBottomWidth: 2, borderBottomColor: colors.heading },
 }));

@@ -7,6 +7,7 @@ import { HANZI_FONT_FAMILIES } from "@/constants/typography";
 import { createThemedStyles } from "@/src/theme/useTheme";
 import { getSizeProps } from "./getSizeProps";
 import { ScriptContext } from "./ScriptProvider";
+import { STATIC_POSITION } from "./staticPosition";
 
 interface HanziRunProps {
   token: Token;
@@ -60,8 +61,8 @@ export function HanziRun({ token, canLookUp, fontSize }: HanziRunProps): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  link: { position: "static" },
-  text: { position: "static", fontWeight: "normal", color: colors.heading },
+  link: STATIC_POSITION,
+  text: { ...STATIC_POSITION, fontWeight: "normal", color: colors.heading },
   simplified: { fontFamily: HANZI_FONT_FAMILIES.simplified },
   traditional: { fontFamily: HANZI_FONT_FAMILIES.traditional },
 }));

@@ -10,6 +10,7 @@ import { HANZI_FONT_FAMILIES } from "@/constants/typography";
 import { usePreferences } from "@/src/settings/preferences";
 import { useColors } from "@/src/theme/useTheme";
 import { getSizeProps } from "./getSizeProps";
+import { STATIC_POSITION } from "./staticPosition";
 
 interface ReadingRunProps {
   token: Token;
@@ -74,7 +75,7 @@ export function ReadingRun({
 }
 
 const styles = StyleSheet.create({
-  text: { position: "static" },
+  text: STATIC_POSITION,
   pinyin: FONT_FACES.bold,
   zhuyin: { fontFamily: HANZI_FONT_FAMILIES.traditional, fontWeight: "normal" },
 });

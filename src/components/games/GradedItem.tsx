@@ -45,6 +45,7 @@ export function GradedItem({
   const submitAnswer = async (newAnswer: Answer): Promise<void> => {
     if (isSubmittedRef.current) return;
     isSubmittedRef.current = true;
+    if (hasSaveFailed) setHasSaveFailed(false);
     try {
       await onAnswer(newAnswer);
     } catch {
@@ -58,6 +59,11 @@ export function GradedItem({
         ? NotificationFeedbackType.Success
         : NotificationFeedbackType.Error,
     );
+  };
+
+  const changeAnswer = (newAnswer: Answer): void => {
+    if (item.kind === "choice") void submitAnswer(newAnswer);
+    else if (!isSubmittedRef.current) setDraftAnswer(newAnswer);
   };
 
   const footer = isAnswered ? (
@@ -84,7 +90,7 @@ export function GradedItem({
       <QuestionView
         question={item}
         answer={answer}
-        onChange={item.kind === "choice" ? submitAnswer : setDraftAnswer}
+        onChange={changeAnswer}
         solution={isAnswered ? solution : undefined}
       />
       {children}

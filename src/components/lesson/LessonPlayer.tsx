@@ -53,15 +53,18 @@ export function LessonPlayer({
   const { t } = useTranslation();
   const { lesson, recordings } = bundle;
   const [latestRun, setLatestRun] = useState(initialRun);
-  // It trails `latestRun` while an answered item still shows its verdict.
-  const [run, setRun] = useState(initialRun);
-  const task = useMemo(() => listTasks(bundle, run)[run.taskIndex], [bundle, run]);
+  // One task behind `latestRun` while an answered item still shows its verdict.
+  const [visibleRun, setVisibleRun] = useState(initialRun);
+  const task = useMemo(
+    () => listTasks(bundle, visibleRun)[visibleRun.taskIndex],
+    [bundle, visibleRun],
+  );
 
   const submitAnswer = async (item: GameItem, answer: Answer): Promise<void> => {
-    const nextRun = answerItem(run, item, answer);
+    const nextRun = answerItem(visibleRun, item, answer);
     await onProgress?.(nextRun, {
       type: "gameAnswered",
-      runId: run.id,
+      runId: visibleRun.id,
       lessonId: lesson.id,
       lessonVersion: lesson.version,
       itemId: item.id,
@@ -71,18 +74,18 @@ export function LessonPlayer({
   };
 
   const finishStep = async ({ results, fact }: StepOutcome = {}): Promise<void> => {
-    const nextRun = completeTask(run, results);
+    const nextRun = completeTask(visibleRun, results);
     await onProgress?.(nextRun, fact);
     setLatestRun(nextRun);
-    setRun(nextRun);
+    setVisibleRun(nextRun);
   };
 
   const renderTask = (): ReactNode => {
-    if (!task) return renderSummary(run);
+    if (!task) return renderSummary(visibleRun);
     if (task.kind !== "item") {
       return (
         <TeachingStepView
-          key={run.taskIndex}
+          key={visibleRun.taskIndex}
           step={task}
           onDone={(outcome) =>
             finishStep(outcome).catch(() => showNotice(t("lesson.saveFailed"), "danger"))
@@ -92,10 +95,10 @@ export function LessonPlayer({
     }
     return (
       <ItemTask
-        key={run.taskIndex}
+        key={visibleRun.taskIndex}
         task={task}
         onAnswer={submitAnswer}
-        onDone={() => setRun(latestRun)}
+        onDone={() => setVisibleRun(latestRun)}
       />
     );
   };
