@@ -6,56 +6,25 @@ Monophone Gaussians are trained from a flat start, then a small network refines 
 import argparse
 import json
 from collections import defaultdict
-from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
 import torch
-from numba import njit
 from scipy import fft
 from torch import Tensor, nn
 
-from recipe.audio import INT16_SCALE, FloatArray, IntArray
+from recipe.audio import INT16_SCALE, IntArray
+from recipe.clarity import measure_clarity
 from recipe.corpus import Clip, load_clips
 from recipe.features import LogMel
+from recipe.hmm import CLASS_COUNT, SILENCE_CLASS, Graph, build_graph, find_best_path
 from recipe.trimming import trim_boundaries
-from recipe.units import FINALS, INITIALS
 
-SILENCE_CLASS = 0
-STATES_PER_INITIAL = 2
-STATES_PER_FINAL = 4
-FIRST_FINAL_CLASS = len(INITIALS) * STATES_PER_INITIAL
-CLASS_COUNT = FIRST_FINAL_CLASS + len(FINALS) * STATES_PER_FINAL
 CEPSTRUM_LENGTH = 13
 GAUSSIAN_ITERATION_COUNT = 7
-NETWORK_ITERATION_COUNT = 2
-NETWORK_STEP_COUNT = 3_000
+NETWORK_ITERATION_COUNT = 3
+NETWORK_STEP_COUNT = 6_000
 CONTEXT_OFFSETS = torch.tensor([-4, -2, 0, 2, 4])
-
-
-@dataclass(frozen=True)
-class Graph:
-    """A left-to-right HMM with an optional silence state around each syllable."""
-
-    classes: IntArray
-    # One row a syllable: its first state, its final's first state, and the silence after it.
-    boundary_states: IntArray
-
-
-def build_graph(clip: Clip) -> Graph:
-    classes = [SILENCE_CLASS]
-    boundary_states = []
-    for syllable in clip.syllables:
-        start = len(classes)
-        if syllable.initial:
-            first_class = INITIALS.index(syllable.initial) * STATES_PER_INITIAL
-            classes += range(first_class, first_class + STATES_PER_INITIAL)
-        final_start = len(classes)
-        first_class = FIRST_FINAL_CLASS + FINALS.index(syllable.final) * STATES_PER_FINAL
-        classes += range(first_class, first_class + STATES_PER_FINAL)
-        boundary_states.append([start, final_start, len(classes)])
-        classes.append(SILENCE_CLASS)
-    return Graph(np.array(classes), np.array(boundary_states))
 
 
 def compute_features(clips: list[Clip]) -> list[Tensor]:
@@ -86,29 +55,6 @@ def create_flat_path(clip: Clip, graph: Graph) -> IntArray:
     positions = np.linspace(0, len(speech_states), is_speech.sum(), endpoint=False)
     path = np.zeros(len(is_speech), np.int64)
     path[is_speech] = speech_states[positions.astype(int)]
-    return path
-
-
-@njit(cache=True)
-def find_best_path(log_likelihoods: FloatArray, classes: IntArray) -> IntArray:
-    """Return the state of each frame on the Viterbi path."""
-    frame_count, state_count = len(log_likelihoods), len(classes)
-    scores = np.full(state_count, -np.inf)
-    scores[0] = 0
-    steps = np.zeros((frame_count, state_count), np.int8)
-    for frame in range(frame_count):
-        for state in range(state_count - 1, -1, -1):
-            step = 1 if state > 0 and scores[state - 1] > scores[state] else 0
-            follows_silence = state > 1 and classes[state - 1] == SILENCE_CLASS
-            if follows_silence and scores[state - 2] > scores[state - step]:
-                step = 2
-            scores[state] = scores[state - step] + log_likelihoods[frame, classes[state]]
-            steps[frame, state] = step
-    path = np.zeros(frame_count, np.int64)
-    state = state_count - 1 if scores[-1] > scores[-2] else state_count - 2
-    for frame in range(frame_count - 1, -1, -1):
-        path[frame] = state
-        state -= steps[frame, state]
     return path
 
 
@@ -163,8 +109,8 @@ class NetworkModel:
         return self.network(stack_context(frames, torch.arange(len(frames)))) - self.log_priors / 2
 
 
-def align_clips(clips: list[Clip]) -> dict[str, list[list[int]]]:
-    """Map each clip's path to one [start, final start, end] frame triple a syllable."""
+def align_clips(clips: list[Clip]) -> dict[str, dict[str, object]]:
+    """Map each clip's path to the `boundaries` and `clarity` of its Utterance."""
     features = compute_features(clips)
     all_frames = torch.cat(features)
     graphs = [build_graph(clip) for clip in clips]
@@ -177,10 +123,12 @@ def align_clips(clips: list[Clip]) -> dict[str, list[list[int]]]:
             for frames, graph in zip(features, graphs, strict=True)
         ]
         print(f"iteration {iteration}: {model_class.__name__}", flush=True)
-    return {
-        clip.path: trim_boundaries(clip.samples, path.searchsorted(graph.boundary_states)).tolist()
-        for clip, graph, path in zip(clips, graphs, paths, strict=True)
-    }
+    alignments = {}
+    for clip, frames, graph, path in zip(clips, features, graphs, paths, strict=True):
+        boundaries = trim_boundaries(clip.samples, path.searchsorted(graph.boundary_states))
+        clarity = measure_clarity(model.compute_log_likelihoods(frames), clip.syllables, boundaries)
+        alignments[clip.path] = {"boundaries": boundaries.tolist(), "clarity": clarity}
+    return alignments
 
 
 def main() -> None:

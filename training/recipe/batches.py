@@ -8,13 +8,13 @@ import numpy as np
 import torch
 from numpy.random import Generator
 from torch import Tensor
-from torch.utils.data import IterableDataset
 
 from recipe.audio import HOP_LENGTH, OUTPUT_STRIDE
 from recipe.examples import ExampleGenerator
 from recipe.segments import LABEL_COLUMNS, Segment
 
-BUCKET_FRAME_COUNTS = [64, 96, 128, 192, 288, 416, 608]
+BUCKET_FRAME_COUNTS = [48, 64, 80, 104, 136, 176, 232, 280, 352, 464, 560]
+BATCH_FRAME_COUNT = 2_750
 MIN_PADDING_FRAMES = 10
 
 
@@ -25,6 +25,7 @@ class Batch(NamedTuple):
     pitch_hz: Tensor
     # The [start, end] sample indices of each example inside its padding.
     extents: Tensor
+    vowel_expansions: Tensor
 
 
 def pack_segments(random: Generator, segments: list[Segment], frame_count: int) -> Batch:
@@ -44,29 +45,22 @@ def pack_segments(random: Generator, segments: list[Segment], frame_count: int) 
         pitch_hz[row, target] = segment.pitch_hz[source]
         extents[row] = target.start * HOP_LENGTH, target.stop * HOP_LENGTH
     return Batch(
-        torch.from_numpy(waveforms).flatten(1).half(),
+        torch.from_numpy(waveforms).flatten(1),
         torch.tensor(labels[:, ::OUTPUT_STRIDE]),
         torch.tensor(pitch_hz[:, ::OUTPUT_STRIDE]),
         torch.from_numpy(extents),
+        torch.tensor([segment.vowel_expansion for segment in segments], dtype=torch.float32),
     )
 
 
-class BatchStream(IterableDataset):
-    """An endless stream of batches that each hold about `batch_frame_count` input frames."""
-
-    def __init__(self, generator: ExampleGenerator, batch_frame_count: int) -> None:
-        self.batch_frame_count = batch_frame_count
-        self.generator = generator
-
-    def __iter__(self) -> Iterator[Batch]:
-        random = np.random.default_rng()
-        buckets = defaultdict(list)
-        while True:
-            segment = self.generator.draw_example(random)
-            index = np.searchsorted(
-                BUCKET_FRAME_COUNTS[:-1], len(segment.labels) + MIN_PADDING_FRAMES
-            )
-            frame_count = BUCKET_FRAME_COUNTS[index]
-            buckets[frame_count].append(segment)
-            if len(buckets[frame_count]) * frame_count >= self.batch_frame_count:
-                yield pack_segments(random, buckets.pop(frame_count), frame_count)
+def stream_batches(generator: ExampleGenerator) -> Iterator[Batch]:
+    """Yield batches without end. Each holds about BATCH_FRAME_COUNT input frames."""
+    random = np.random.default_rng()
+    buckets = defaultdict(list)
+    while True:
+        segment = generator.draw_example(random)
+        index = np.searchsorted(BUCKET_FRAME_COUNTS[:-1], len(segment.labels) + MIN_PADDING_FRAMES)
+        frame_count = BUCKET_FRAME_COUNTS[index]
+        buckets[frame_count].append(segment)
+        if len(buckets[frame_count]) * frame_count >= BATCH_FRAME_COUNT:
+            yield pack_segments(random, buckets.pop(frame_count), frame_count)

@@ -1,4 +1,4 @@
-"""Simulates rooms and microphones on whole batches, on the training device."""
+"""Simulates rooms and microphones on whole batches."""
 
 import math
 
@@ -7,25 +7,9 @@ from torch import Tensor
 from torch.nn import functional
 
 from recipe.audio import SAMPLE_RATE
+from recipe.random_tensors import draw_curves, draw_mask, draw_uniform
 
 IMPULSE_RESPONSE_LENGTH = 5_120
-
-
-def draw_uniform(batch: Tensor, low: float, high: float) -> Tensor:
-    """Return one value for each row of `batch`, with shape [rows, 1]."""
-    return torch.empty(len(batch), 1, device=batch.device).uniform_(low, high)
-
-
-def draw_mask(batch: Tensor, probability: float) -> Tensor:
-    return draw_uniform(batch, 0, 1) < probability
-
-
-def draw_curves(batch: Tensor, point_count: int, length: int) -> Tensor:
-    """Return one piecewise-linear curve through standard normal points for each row."""
-    points = torch.randn(len(batch), point_count, device=batch.device)
-    positions = torch.linspace(0, point_count - 1, length, device=batch.device)
-    distances = positions - torch.arange(point_count, device=batch.device)[:, None]
-    return points @ (1 - distances.abs()).clamp(min=0)
 
 
 def to_amplitude(decibels: Tensor) -> Tensor:
@@ -37,7 +21,7 @@ def normalize_power(waveforms: Tensor) -> Tensor:
 
 
 def draw_impulse_responses(waveforms: Tensor) -> Tensor:
-    times = torch.arange(IMPULSE_RESPONSE_LENGTH, device=waveforms.device) / SAMPLE_RATE
+    times = torch.arange(IMPULSE_RESPONSE_LENGTH) / SAMPLE_RATE
     decays = to_amplitude(-60 * times / draw_uniform(waveforms, 0.08, 0.6))
     responses = functional.normalize(torch.randn_like(decays) * decays)
     responses *= to_amplitude(draw_uniform(waveforms, -20, 0)) * draw_mask(waveforms, 0.3)
@@ -48,7 +32,7 @@ def draw_impulse_responses(waveforms: Tensor) -> Tensor:
 def apply_filters(waveforms: Tensor) -> Tensor:
     """Apply reverberation, equalisation, and Butterworth high-pass and low-pass filters."""
     length = waveforms.shape[1] + IMPULSE_RESPONSE_LENGTH
-    frequencies_hz = torch.fft.rfftfreq(length, 1 / SAMPLE_RATE, device=waveforms.device) + 1
+    frequencies_hz = torch.fft.rfftfreq(length, 1 / SAMPLE_RATE) + 1
     # The square root makes the equaliser's bands narrower at low frequencies.
     band_indices = (511 * (frequencies_hz / frequencies_hz[-1]).sqrt()).long()
     equalizer = draw_curves(waveforms, 9, 512)[:, band_indices] * draw_uniform(waveforms, 0, 7)
@@ -64,12 +48,15 @@ def apply_filters(waveforms: Tensor) -> Tensor:
 def draw_room_noise(waveforms: Tensor) -> Tensor:
     """Return unit-power coloured noise, sometimes with a varying level or with mains hum."""
     length = waveforms.shape[1]
-    frequencies_hz = torch.fft.rfftfreq(length, 1 / SAMPLE_RATE, device=waveforms.device)
-    gains = torch.exp((frequencies_hz + 40).log() * draw_uniform(waveforms, -1.1, 0.1))
-    gains *= to_amplitude(draw_curves(waveforms, 24, gains.shape[1]) * draw_uniform(gains, 0, 6))
+    frequencies_hz = torch.fft.rfftfreq(length, 1 / SAMPLE_RATE)
+    # A third of the slopes are 0, because white noise hides consonants most.
+    slopes = draw_uniform(waveforms, -1.1, 0.55).clamp(max=0)
+    gains = torch.exp((frequencies_hz + 40).log() * slopes)
+    ripple_db = draw_uniform(gains, -3, 6).clamp(min=0)
+    gains *= to_amplitude(draw_curves(waveforms, 24, gains.shape[1]) * ripple_db)
     noise = normalize_power(torch.fft.irfft(torch.randn_like(gains, dtype=torch.cfloat) * gains))
     noise *= to_amplitude(5 * draw_curves(waveforms, 10, length) * draw_mask(waveforms, 0.3))
-    times = torch.arange(length, device=waveforms.device) / SAMPLE_RATE
+    times = torch.arange(length) / SAMPLE_RATE
     hum = torch.sin(2 * math.pi * times * draw_uniform(waveforms, 48, 125)) ** 3
     return normalize_power(noise + 3 * hum * draw_mask(waveforms, 0.08))
 
@@ -77,9 +64,18 @@ def draw_room_noise(waveforms: Tensor) -> Tensor:
 def draw_clicks(waveforms: Tensor) -> Tensor:
     """Return one short burst a row, like a finger touching the phone."""
     length = waveforms.shape[1]
-    delays = torch.arange(length, device=waveforms.device) - draw_uniform(waveforms, 0, length)
+    delays = torch.arange(length) - draw_uniform(waveforms, 0, length)
     envelopes = torch.exp(-delays.abs() / draw_uniform(waveforms, 20, 300)) * (delays > 0)
     return envelopes * to_amplitude(draw_uniform(waveforms, -20, 6))
+
+
+def draw_beeps(waveforms: Tensor) -> Tensor:
+    """Return one steady tone a row, from a sine to a square wave, like a phone's notification."""
+    times = torch.arange(waveforms.shape[1]) / SAMPLE_RATE
+    frequencies_hz = 2 ** draw_uniform(waveforms, 7, 11.5)
+    tones = torch.sin(2 * math.pi * frequencies_hz * times) * draw_uniform(waveforms, 0.5, 2) ** 2
+    distances = (times - draw_uniform(waveforms, 0, float(times[-1]))).abs()
+    return tones.clamp(-1, 1) * (distances < draw_uniform(waveforms, 0.04, 0.5))
 
 
 def simulate_channel(waveforms: Tensor, extents: Tensor) -> Tensor:
@@ -90,26 +86,16 @@ def simulate_channel(waveforms: Tensor, extents: Tensor) -> Tensor:
     speech = torch.where(draw_mask(speech, 0.1), 3 * torch.tanh(speech / 3), speech)
     noise = draw_room_noise(speech)
     noise_db = torch.where(
-        draw_mask(speech, 0.4), draw_uniform(speech, -24, -10), draw_uniform(speech, -65, -24)
+        draw_mask(speech, 0.4), draw_uniform(speech, -21, -10), draw_uniform(speech, -65, -21)
     )
     babble = (speech.roll(1, 0) + speech.roll(2, 0) + speech.roll(3, 0)).flip(1)
     babble *= to_amplitude(draw_uniform(speech, -36, -20)) * draw_mask(speech, 0.1)
     clicks = noise.roll(1, 0) * draw_clicks(speech) * draw_mask(speech, 0.15)
     has_speech = waveforms.any(dim=1, keepdim=True)
     mixture = speech + noise * to_amplitude(noise_db) + clicks + babble * has_speech
+    has_beep = (~has_speech & draw_mask(speech, 0.5))[:, 0]
+    mixture[has_beep] += draw_beeps(speech[has_beep])
     # The exported graph pads recordings with zeros, so some examples end in digital silence.
-    indices = torch.arange(waveforms.shape[1], device=waveforms.device)
+    indices = torch.arange(waveforms.shape[1])
     is_padding = ((indices < starts) | (indices >= ends)) & draw_mask(speech, 0.6)
     return mixture.masked_fill(is_padding, 0)
-
-
-def distort_bands(log_mel: Tensor, mask_count: int) -> Tensor:
-    """Warp the frequency axis unevenly, as vocal tracts differ, and mask random bands."""
-    band_count = log_mel.shape[1]
-    bands = torch.arange(band_count, device=log_mel.device)
-    positions = (bands + 0.8 * draw_curves(log_mel, 6, band_count)).clamp(0, band_count - 1)
-    weights = (1 - (positions[:, :, None] - bands).abs()).clamp(min=0)
-    for _ in range(mask_count):
-        distances = (bands - draw_uniform(log_mel, 0, band_count)).abs()
-        weights *= (distances > draw_uniform(log_mel, -2, 6))[:, :, None]
-    return weights @ log_mel

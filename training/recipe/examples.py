@@ -19,31 +19,29 @@ from recipe.segments import (
     render_span,
     render_with_random_tone,
 )
-from recipe.utterances import Utterance
+from recipe.utterances import Utterance, is_citation_form
 
-# Sets with these prefixes hold careful speech in citation form. The rest hold read sentences.
-CITATION_SET_PREFIXES = ("words", "syllables")
 SPEECH_MARGIN_FRAMES = 20
 
 
-def is_citation_form(utterance: Utterance) -> bool:
-    return utterance.clip.set_name.startswith(CITATION_SET_PREFIXES)
-
-
 class SyllableSampler:
-    """Draws syllables, favouring rare speakers, rare syllables and long, clear tokens."""
+    """Draws syllables, favouring rare speakers, rare syllables and long tokens."""
 
-    def __init__(self, utterances: list[Utterance]) -> None:
+    def __init__(self, utterances: list[Utterance], prefers_clear_tokens: bool = False) -> None:
         self.entries = [
             (utterance, index) for utterance in utterances for index in range(len(utterance.labels))
         ]
         speaker_counts = Counter(utterance.clip.speaker for utterance, _ in self.entries)
         speaker_sizes = np.array([speaker_counts[entry[0].clip.speaker] for entry in self.entries])
-        spellings = np.concatenate([utterance.labels[:, :2] for utterance in utterances])
-        _, indices, counts = np.unique(spellings, axis=0, return_inverse=True, return_counts=True)
         boundaries = np.concatenate([utterance.boundaries for utterance in utterances])
         durations = (boundaries[:, 2] - boundaries[:, 0]).clip(max=35)
-        self.cumulative_weights = np.cumsum(durations**2 / np.sqrt(speaker_sizes * counts[indices]))
+        weights = durations**2 / np.sqrt(speaker_sizes)
+        if prefers_clear_tokens:
+            weights *= np.concatenate([utterance.clarity for utterance in utterances]) + 1e-3
+        spellings = np.concatenate([utterance.labels[:, :2] for utterance in utterances])
+        _, indices = np.unique(spellings, axis=0, return_inverse=True)
+        spelling_weights = np.bincount(indices, weights)[indices]
+        self.cumulative_weights = np.cumsum(weights / spelling_weights**0.7)
 
     def draw_syllable(self, random: Generator) -> tuple[Utterance, int]:
         weight = random.uniform(0, self.cumulative_weights[-1])
@@ -51,12 +49,12 @@ class SyllableSampler:
 
 
 def draw_voice(random: Generator, utterance: Utterance) -> Voice:
-    if random.random() < 0.4:
+    if random.random() < 0.45:
         return draw_resampled_voice(random)
     if is_citation_form(utterance):
         duration_range = (0.4, 1.4)
     else:
-        duration_range = (1.2, 2.6) if random.random() < 0.35 else (0.75, 1.25)
+        duration_range = (1.2, 2.6) if random.random() < 0.25 else (0.75, 1.25)
     return draw_psola_voice(random, utterance, draw_log_uniform(random, *duration_range))
 
 
@@ -72,16 +70,16 @@ def draw_span(random: Generator, utterance: Utterance, index: int, syllable_coun
 class ExampleGenerator:
     def __init__(self, utterances: list[Utterance]) -> None:
         self.citation_sampler = SyllableSampler(list(filter(is_citation_form, utterances)))
-        self.sentence_sampler = SyllableSampler(
-            [utterance for utterance in utterances if not is_citation_form(utterance)]
-        )
+        sentences = [utterance for utterance in utterances if not is_citation_form(utterance)]
+        self.sentence_sampler = SyllableSampler(sentences)
+        self.clear_token_sampler = SyllableSampler(sentences, prefers_clear_tokens=True)
         self.utterances_by_speaker = defaultdict(list)
         for utterance in utterances:
             self.utterances_by_speaker[utterance.clip.speaker].append(utterance)
 
     def draw_example(self, random: Generator) -> Segment:
         kinds = [self.draw_lone_syllable, self.draw_word, self.draw_sentence, self.draw_background]
-        return kinds[int(random.choice(len(kinds), p=[0.58, 0.22, 0.16, 0.04]))](random)
+        return kinds[int(random.choice(len(kinds), p=[0.56, 0.19, 0.21, 0.04]))](random)
 
     def draw_source(self, random: Generator, citation_share: float) -> tuple[Utterance, int]:
         if random.random() < citation_share:
@@ -95,13 +93,14 @@ class ExampleGenerator:
         before = frames[: max(0, utterance.boundaries[0, 0] - SPEECH_MARGIN_FRAMES)]
         after = frames[utterance.boundaries[-1, 2] + SPEECH_MARGIN_FRAMES :]
         background = np.concatenate([before, after])
-        if len(background) == 0 or random.random() < 0.25:
-            return create_silence(int(draw_log_uniform(random, 30, 400)))
+        if len(background) == 0 or random.random() < 0.4:
+            return create_silence(int(draw_log_uniform(random, 30, 200)))
         samples = background.ravel().astype(np.float32) / INT16_SCALE
         return replace(create_silence(len(background)), samples=samples)
 
     def draw_lone_syllable(self, random: Generator) -> Segment:
-        utterance, index = self.draw_source(random, citation_share=0.45)
+        sampler = self.citation_sampler if random.random() < 0.4 else self.clear_token_sampler
+        utterance, index = sampler.draw_syllable(random)
         span = draw_span(random, utterance, index, 1)
         if is_citation_form(utterance) and random.random() < 0.75:
             return render_span(random, span, draw_voice(random, utterance))
@@ -118,7 +117,7 @@ class ExampleGenerator:
         return render_span(random, span, draw_voice(random, utterance))
 
     def draw_sentence(self, random: Generator) -> Segment:
-        if random.random() < 0.3:
+        if random.random() < 0.25:
             return self.draw_spliced_sentence(random)
         utterance, index = self.sentence_sampler.draw_syllable(random)
         span = draw_span(random, utterance, index, 20)

@@ -11,26 +11,15 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from recipe.audio import HOP_LENGTH, OUTPUT_STRIDE, SAMPLE_RATE
-from recipe.features import MIN_PITCH_HZ, PITCH_BIN_COUNT, PITCH_BINS_PER_OCTAVE
-from recipe.model import MODEL_SIZES, AcousticModel
-from recipe.units import FINALS, INITIALS, STATES, TONES
+from recipe.features import MIN_PITCH_HZ
+from recipe.model import OUTPUT_CLASSES, AcousticModel
+from recipe.pitch_tracker import decode_pitch
 
-CLASSES = {"state": STATES, "initial": INITIALS, "final": FINALS, "tone": TONES}
 PADDING_FRAMES = 8
-PITCH_PEAK_RADIUS_BINS = 3
-
-
-def decode_pitch(log_probabilities: Tensor) -> Tensor:
-    """Return Hz from the bins around the peak, so that a second octave is not averaged in."""
-    bins = torch.arange(PITCH_BIN_COUNT)
-    distances = (bins - log_probabilities.argmax(dim=1, keepdim=True)).abs()
-    weights = log_probabilities.exp() * (distances <= PITCH_PEAK_RADIUS_BINS)
-    positions = (weights * bins).sum(dim=1) / weights.sum(dim=1)
-    return MIN_PITCH_HZ * 2 ** (positions / PITCH_BINS_PER_OCTAVE)
 
 
 class ServingModel(nn.Module):
-    """Maps [samples] to [frames, classes] for each of CLASSES, and to pitch (0 if unvoiced)."""
+    """Maps [samples] to [frames, classes] for each output, and to pitch in Hz (0 if unvoiced)."""
 
     def __init__(self, model: AcousticModel) -> None:
         super().__init__()
@@ -38,13 +27,13 @@ class ServingModel(nn.Module):
 
     def forward(self, waveform: Tensor) -> tuple[Tensor, ...]:
         padding = PADDING_FRAMES * OUTPUT_STRIDE * HOP_LENGTH
-        padded_outputs = self.model(functional.pad(waveform, (padding, padding))[None])
-        outputs = {
-            name: values[0, PADDING_FRAMES:-PADDING_FRAMES]
-            for name, values in padded_outputs.items()
-        }
-        pitch_hz = decode_pitch(outputs["pitch"]) * outputs["voicing"].argmax(dim=1)
-        return *(outputs[name] for name in CLASSES), pitch_hz
+        outputs = self.model(functional.pad(waveform, (padding, padding))[None])
+        semitones, _ = decode_pitch(outputs["pitch"])
+        pitch_hz = MIN_PITCH_HZ * 2 ** (semitones / 12) * outputs["voicing"].argmax(dim=2)
+        # The encoder drops an odd last frame, which the pitch tracker keeps.
+        end_frame = outputs["state"].shape[1] - PADDING_FRAMES
+        tracks = [*(outputs[name] for name in OUTPUT_CLASSES), pitch_hz]
+        return tuple(track[0, PADDING_FRAMES:end_frame] for track in tracks)
 
 
 def store_weights_as_float16(graph: onnx.GraphProto) -> None:
@@ -67,15 +56,14 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("weights_path", type=Path)
     parser.add_argument("model_directory", type=Path)
-    parser.add_argument("--model-size", choices=MODEL_SIZES, default="small")
     arguments = parser.parse_args()
-    model = AcousticModel(MODEL_SIZES[arguments.model_size])
+    model = AcousticModel()
     model.load_state_dict(torch.load(arguments.weights_path))
     exported = torch.onnx.export(
         ServingModel(model).eval(),
         (torch.randn(SAMPLE_RATE),),
         input_names=["waveform"],
-        output_names=[*CLASSES, "pitchHz"],
+        output_names=[*OUTPUT_CLASSES, "pitchHz"],
         dynamic_shapes=[{0: torch.export.Dim.DYNAMIC}],
     ).model_proto
     store_weights_as_float16(exported.graph)
@@ -83,7 +71,9 @@ def main() -> None:
     for node in exported.graph.node:
         node.ClearField("metadata_props")
     onnx.save(exported, arguments.model_directory / "model.onnx")
-    (arguments.model_directory / "classes.json").write_text(json.dumps(CLASSES, indent=2) + "\n")
+    (arguments.model_directory / "classes.json").write_text(
+        json.dumps(OUTPUT_CLASSES, indent=2) + "\n"
+    )
 
 
 if __name__ == "__main__":

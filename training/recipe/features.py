@@ -9,7 +9,9 @@ from recipe.audio import HOP_LENGTH, SAMPLE_RATE, FloatArray
 
 MEL_BAND_COUNT = 80
 MEL_WINDOW_LENGTH = 400
-MEL_RANGE_HZ = (60, 7_600)
+MEL_EDGES_HZ = np.geomspace(700 + 60, 700 + 7_600, MEL_BAND_COUNT + 2) - 700
+# With this many frames of speech, half of their mean spectrum is attributed to the microphone.
+BAND_MEAN_PRIOR_FRAMES = 60
 
 PITCH_BIN_COUNT = 80
 PITCH_WINDOW_LENGTH = 720
@@ -53,9 +55,8 @@ class LogMel(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         frequencies_hz = np.linspace(0, SAMPLE_RATE / 2, 256, endpoint=False)
-        edges_hz = np.geomspace(700 + MEL_RANGE_HZ[0], 700 + MEL_RANGE_HZ[1], MEL_BAND_COUNT + 2)
         filters = [
-            np.interp(frequencies_hz, edges_hz[band : band + 3] - 700, [0, 1, 0])
+            np.interp(frequencies_hz, MEL_EDGES_HZ[band : band + 3], [0, 1, 0])
             for band in range(MEL_BAND_COUNT)
         ]
         self.spectrum = PowerSpectrum(MEL_WINDOW_LENGTH, frequencies_hz)
@@ -63,6 +64,13 @@ class LogMel(nn.Module):
 
     def forward(self, waveform: Tensor) -> Tensor:
         return to_relative_log_power(self.filters @ self.spectrum(waveform))
+
+
+def subtract_band_means(log_mel: Tensor) -> Tensor:
+    """Remove the channel's response. A lone syllable keeps most of its mean: that is its vowel."""
+    speech_weights = torch.sigmoid(6 * (log_mel.amax(dim=1, keepdim=True) - 0.9))
+    band_sums = (log_mel * speech_weights).sum(dim=2, keepdim=True)
+    return log_mel - band_sums / (speech_weights.sum(dim=2, keepdim=True) + BAND_MEAN_PRIOR_FRAMES)
 
 
 class PitchSalience(nn.Module):

@@ -11,7 +11,10 @@ from recipe.units import SILENCE
 from recipe.utterances import SANDHI_TONE_LABEL, Utterance
 
 LABEL_SMOOTHING = 0.05
+STATE_LOSS_WEIGHT = 0.5
+TONE_LOSS_WEIGHT = 1.5
 PITCH_LOSS_WEIGHT = 0.3
+TYPICAL_SYLLABLE_FRAMES = 24
 PARTS = ["initial", "final", "tone"]
 
 
@@ -32,19 +35,18 @@ def compute_pitch_loss(log_probabilities: Tensor, pitch_hz: Tensor) -> Tensor:
 
 
 def compute_losses(outputs: dict[str, Tensor], batch: Batch) -> dict[str, Tensor]:
-    states, initials, finals, tones = batch.labels.unbind(dim=2)
-    is_speech = states != SILENCE
+    states, initials, finals, tones, syllable_frames = batch.labels.unbind(dim=2)
+    # A slow syllable has more frames than a fast one, but holds little more information.
+    weights = (states != SILENCE) * (TYPICAL_SYLLABLE_FRAMES / syllable_frames.clamp(min=16)).sqrt()
     # The appended column is SANDHI_TONE_LABEL: the probability of tone 2 or tone 3.
     sandhi_column = outputs["tone"][:, :, 1:3].logsumexp(dim=2, keepdim=True)
     tone_outputs = torch.cat([outputs["tone"], sandhi_column], dim=2)
     voicing_loss = compute_cross_entropy(outputs["voicing"], (batch.pitch_hz > 0).long()).mean()
     return {
-        "state": compute_cross_entropy(outputs["state"], states).mean(),
-        "initial": compute_masked_mean(
-            compute_cross_entropy(outputs["initial"], initials), is_speech
-        ),
-        "final": compute_masked_mean(compute_cross_entropy(outputs["final"], finals), is_speech),
-        "tone": compute_masked_mean(compute_cross_entropy(tone_outputs, tones), is_speech),
+        "state": STATE_LOSS_WEIGHT * compute_cross_entropy(outputs["state"], states).mean(),
+        "initial": (weights * compute_cross_entropy(outputs["initial"], initials)).mean(),
+        "final": (weights * compute_cross_entropy(outputs["final"], finals)).mean(),
+        "tone": TONE_LOSS_WEIGHT * (weights * compute_cross_entropy(tone_outputs, tones)).mean(),
         "pitch": PITCH_LOSS_WEIGHT * compute_pitch_loss(outputs["pitch"], batch.pitch_hz),
         "voicing": PITCH_LOSS_WEIGHT * voicing_loss,
     }

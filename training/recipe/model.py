@@ -1,129 +1,72 @@
 """The acoustic model: a waveform in, and a description of the current syllable for each frame."""
 
-from dataclasses import dataclass
-
 import torch
 from torch import Tensor, nn
-from torch.nn import functional
 
 from recipe.audio import OUTPUT_STRIDE
-from recipe.channel import distort_bands
-from recipe.features import MEL_BAND_COUNT, PITCH_BIN_COUNT, LogMel, PitchSalience
+from recipe.encoder import ENCODER_WIDTH, create_encoder
+from recipe.features import MEL_BAND_COUNT, LogMel, PitchSalience, subtract_band_means
+from recipe.pitch_tracker import CONTOUR_CHANNEL_COUNT, PitchTracker, compute_contour
 from recipe.units import FINALS, INITIALS, STATES, TONES
 
-HEAD_COUNT = 4
-KERNEL_SIZE = 7
-PITCH_CHANNELS = 8
+MEL_CHANNELS = 24
+CONTOUR_WIDTH = 64
 # The encoder runs on groups of this many output frames, which halves its cost.
 ENCODER_STRIDE = 2
-OUTPUT_SIZES = {
-    "state": len(STATES),
-    "initial": len(INITIALS),
-    "final": len(FINALS),
-    "tone": len(TONES),
-    "pitch": PITCH_BIN_COUNT,
-    "voicing": 2,
-}
+OUTPUT_CLASSES = {"state": STATES, "initial": INITIALS, "final": FINALS, "tone": TONES}
+OUTPUT_SIZES = [len(classes) for classes in OUTPUT_CLASSES.values()]
 
 
-@dataclass(frozen=True)
-class ModelSize:
-    width: int
-    stage_count: int
-    mel_channels: int
-    band_mask_count: int
-    dropout: float
+class MelSubsampler(nn.Module):
+    """Maps [batch, mel bands, input frames] to [batch, encoder frames, ENCODER_WIDTH]."""
 
-
-MODEL_SIZES = {
-    "small": ModelSize(width=160, stage_count=2, mel_channels=16, band_mask_count=0, dropout=0),
-    "large": ModelSize(width=256, stage_count=4, mel_channels=32, band_mask_count=2, dropout=0.1),
-}
-
-
-class Subsampler(nn.Module):
-    """Maps [batch, channels, bins, input frames] to [batch, encoder frames, width]."""
-
-    def __init__(self, input_channels: int, channels: int, bin_count: int, width: int) -> None:
+    def __init__(self) -> None:
         super().__init__()
+        channels = MEL_CHANNELS
         self.convolutions = nn.Sequential(
-            nn.Conv2d(input_channels, channels, (5, 4), (2, OUTPUT_STRIDE), (2, 1)),
-            nn.ReLU(),
-            nn.Conv2d(channels, 2 * channels, (3, 4), (2, ENCODER_STRIDE), (1, 1)),
-            nn.ReLU(),
+            nn.Conv2d(2, channels, (4, 5), (OUTPUT_STRIDE, 2), (1, 2)),
+            nn.ReLU(inplace=True),
+            nn.Conv2d(channels, 2 * channels, (4, 3), (ENCODER_STRIDE, 2), (1, 1)),
+            nn.ReLU(inplace=True),
+            nn.Conv2d(2 * channels, 2 * channels, (3, 5), (1, 2), (1, 2)),
+            nn.SiLU(),
+            nn.Conv2d(2 * channels, 4 * channels, (1, 3), 1, (0, 1)),
+            nn.SiLU(),
         )
-        self.projection = nn.Linear(2 * channels * bin_count // 4, width)
-        self.norm = nn.LayerNorm(width)
+        self.projection = nn.Linear(4 * channels * MEL_BAND_COUNT // 8, ENCODER_WIDTH)
+        self.norm = nn.LayerNorm(ENCODER_WIDTH)
 
-    def forward(self, features: Tensor) -> Tensor:
-        return self.norm(self.projection(self.convolutions(features).flatten(1, 2).mT))
-
-
-class Residual(nn.Sequential):
-    def __init__(self, size: ModelSize, *layers: nn.Module) -> None:
-        super().__init__(nn.LayerNorm(size.width), *layers, nn.Dropout(size.dropout))
-
-    def forward(self, frames: Tensor) -> Tensor:
-        return frames + super().forward(frames)
-
-
-class DepthwiseConvolution(nn.Conv1d):
-    def __init__(self, width: int) -> None:
-        super().__init__(width, width, KERNEL_SIZE, padding=KERNEL_SIZE // 2, groups=width)
-
-    def forward(self, frames: Tensor) -> Tensor:
-        return super().forward(frames.mT).mT.contiguous()
-
-
-class Attention(nn.Module):
-    """Has no position encoding: it conveys the speaker's voice and range, not the word order."""
-
-    def forward(self, projections: Tensor) -> Tensor:
-        heads = projections.unflatten(2, (3 * HEAD_COUNT, -1)).transpose(1, 2)
-        attended = functional.scaled_dot_product_attention(*heads.chunk(3, dim=1))
-        return attended.transpose(1, 2).flatten(2)
-
-
-def create_convolution_block(size: ModelSize) -> nn.Module:
-    width = size.width
-    gated_convolution = [nn.Linear(width, 2 * width), nn.GLU(), DepthwiseConvolution(width)]
-    return nn.Sequential(
-        Residual(size, *gated_convolution, nn.SiLU(), nn.Linear(width, width)),
-        Residual(size, nn.Linear(width, 3 * width), nn.SiLU(), nn.Linear(3 * width, width)),
-    )
-
-
-def create_stage(size: ModelSize) -> nn.Module:
-    width = size.width
-    attention = Residual(size, nn.Linear(width, 3 * width), Attention(), nn.Linear(width, width))
-    return nn.Sequential(create_convolution_block(size), attention, create_convolution_block(size))
+    def forward(self, log_mel: Tensor) -> Tensor:
+        images = torch.stack([log_mel.mT, subtract_band_means(log_mel).mT], dim=3).movedim(3, 1)
+        return self.norm(self.projection(self.convolutions(images).movedim(1, 3).flatten(2)))
 
 
 class AcousticModel(nn.Module):
-    def __init__(self, size: ModelSize) -> None:
+    def __init__(self) -> None:
         super().__init__()
-        self.band_mask_count = size.band_mask_count
         self.log_mel = LogMel()
         self.pitch_salience = PitchSalience()
-        self.mel_subsampler = Subsampler(1, size.mel_channels, MEL_BAND_COUNT, size.width)
-        self.pitch_subsampler = Subsampler(
-            PitchSalience.channel_count, PITCH_CHANNELS, PITCH_BIN_COUNT, size.width
+        self.pitch_tracker = PitchTracker()
+        self.mel_subsampler = MelSubsampler()
+        self.contour_subsampler = nn.Sequential(
+            nn.Conv1d(CONTOUR_CHANNEL_COUNT, CONTOUR_WIDTH, 7, padding=3),
+            nn.SiLU(),
+            nn.Conv1d(CONTOUR_WIDTH, ENCODER_WIDTH, 4, ENCODER_STRIDE, 1),
         )
-        stages = [create_stage(size) for _ in range(size.stage_count)]
-        self.encoder = nn.Sequential(*stages, nn.LayerNorm(size.width))
-        self.head = nn.Linear(size.width, ENCODER_STRIDE * sum(OUTPUT_SIZES.values()))
+        self.encoder = create_encoder()
+        self.head = nn.Linear(ENCODER_WIDTH, ENCODER_STRIDE * sum(OUTPUT_SIZES))
 
-    def forward(self, waveforms: Tensor) -> dict[str, Tensor]:
-        """Return [batch, output frames, classes] log probabilities for each of OUTPUT_SIZES."""
+    def forward(self, waveforms: Tensor, band_warps: Tensor | None = None) -> dict[str, Tensor]:
+        """Return [batch, output frames, classes] log probabilities.
+
+        The keys are those of OUTPUT_CLASSES, "pitch" and "voicing". `band_warps` is a training
+        augmentation: one [mel bands, mel bands] matrix for each waveform.
+        """
         log_mel = self.log_mel(waveforms)
-        if self.training:
-            log_mel = distort_bands(log_mel, self.band_mask_count)
-        salience = self.pitch_salience(waveforms)
-        with torch.autocast(waveforms.device.type, torch.bfloat16, enabled=waveforms.is_cuda):
-            frames = self.mel_subsampler(log_mel[:, None]) + self.pitch_subsampler(salience)
-            logits = self.head(self.encoder(frames))
-        logits = logits.float().unflatten(2, (ENCODER_STRIDE, -1)).flatten(1, 2)
-        groups = logits.split(list(OUTPUT_SIZES.values()), dim=2)
-        return {
-            name: group.log_softmax(2) for name, group in zip(OUTPUT_SIZES, groups, strict=True)
-        }
+        if band_warps is not None:
+            log_mel = band_warps @ log_mel
+        track = self.pitch_tracker(self.pitch_salience(waveforms))
+        frames = self.mel_subsampler(log_mel) + self.contour_subsampler(compute_contour(track)).mT
+        logits = self.head(self.encoder(frames)).unflatten(2, (ENCODER_STRIDE, -1)).flatten(1, 2)
+        groups = zip(OUTPUT_CLASSES, logits.split(OUTPUT_SIZES, dim=2), strict=True)
+        return {**track, **{name: group.log_softmax(2) for name, group in groups}}

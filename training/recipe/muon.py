@@ -38,10 +38,12 @@ class Muon(torch.optim.Optimizer):
     @torch.no_grad()
     def step(self) -> None:
         for group in self.param_groups:
-            gradients = torch.stack([matrix.grad for matrix in group["params"]])
+            gradients = torch.stack([matrix.grad.flatten(1) for matrix in group["params"]])
             state = self.state[group["params"][0]]
-            state["momentum"] = gradients + MOMENTUM * state.get("momentum", 0)
-            updates = orthogonalize_matrices(gradients + MOMENTUM * state["momentum"])
+            # In place, because the training processes share the momentum.
+            momentum = state.setdefault("momentum", torch.zeros_like(gradients))
+            momentum.lerp_(gradients, 1 - MOMENTUM)
+            updates = orthogonalize_matrices(gradients.lerp_(momentum, MOMENTUM))
             updates *= group["lr"] * UPDATE_RMS * max(gradients.shape[1:]) ** 0.5
             for matrix, update in zip(group["params"], updates, strict=True):
-                matrix.mul_(1 - group["lr"] * group["weight_decay"]).sub_(update)
+                matrix.mul_(1 - group["lr"] * group["weight_decay"]).sub_(update.reshape_as(matrix))

@@ -12,6 +12,8 @@ SINC_WINDOW = np.cos(np.pi * TAP_OFFSETS / (TAP_COUNT + 2)) ** 2
 SINC_TAPS = (np.sinc(TAP_OFFSETS) * SINC_WINDOW).astype(np.float32)
 # Unvoiced grains have random spacing, because regular spacing would add a pitch to the noise.
 UNVOICED_STEP_RANGE = (50.0, 150.0)
+# Sibilants differ more between men, women and children than vowels do.
+UNVOICED_FORMANT_EXPONENT = 1.4
 
 
 @njit(cache=True, fastmath=True, inline="always")
@@ -67,15 +69,17 @@ def overlap_add(
             step = SAMPLE_RATE / target_pitch_hz[frame]
             left_width = right_width = min(period / formant_ratio, 1.3 * step)
             gain = np.sqrt(step * formant_ratio / period)
+            grain_speed = formant_ratio
         else:
             left_width = step
             right_width = step = random.uniform(*UNVOICED_STEP_RANGE)
             gain = 1.0
+            grain_speed = formant_ratio**UNVOICED_FORMANT_EXPONENT
         end = min(len(output), int(time + right_width) + 1)
         for index in range(max(0, int(time - left_width) + 1), end):
             offset = index - time
             ramp = 1 - abs(offset) / (left_width if offset < 0 else right_width)
             weight = gain * ramp * ramp * (3 - 2 * ramp)
-            output[index] += weight * interpolate_sample(samples, center + offset * formant_ratio)
+            output[index] += weight * interpolate_sample(samples, center + offset * grain_speed)
         time += step
     return output

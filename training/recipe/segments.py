@@ -9,9 +9,9 @@ from recipe.audio import HOP_LENGTH, INT16_SCALE, FloatArray, IntArray
 from recipe.psola import overlap_add, resample_audio
 from recipe.tone_contours import draw_contour, draw_creak_ratios
 from recipe.units import CODA, NUCLEUS, ONSET
-from recipe.utterances import Utterance
+from recipe.utterances import Utterance, is_citation_form
 
-LABEL_COLUMNS = ["state", "initial", "final", "tone"]
+LABEL_COLUMNS = ["state", "initial", "final", "tone", "syllable_frame_count"]
 TARGET_PITCH_RANGE_HZ = (85, 340)
 UNASPIRATED_INITIALS = {"b", "d", "g", "j", "z", "zh"}
 
@@ -42,6 +42,8 @@ class Segment:
     # One row of LABEL_COLUMNS a frame.
     labels: IntArray
     pitch_hz: FloatArray
+    # From 0 to 1: how far draw_band_warps should move the vowels towards careful speech.
+    vowel_expansion: float = 0
 
 
 def draw_log_uniform(random: Generator, low: float, high: float) -> float:
@@ -60,6 +62,13 @@ def draw_psola_voice(random: Generator, utterance: Utterance, duration_ratio: fl
     # Across men, women and children, formants rise by about 16% for each octave of pitch.
     formant_ratio = pitch_ratio**0.22 * random.lognormal(0, 0.05)
     return Voice(pitch_ratio, formant_ratio, duration_ratio)
+
+
+def compute_vowel_expansion(span: Span, voice: Voice) -> float:
+    """Stretched running speech keeps its reduced vowels, which real slow speech does not have."""
+    if is_citation_form(span.utterance):
+        return 0
+    return float(np.clip(np.log2(voice.duration_ratio), 0, 1))
 
 
 def find_source_range(span: Span) -> tuple[int, int]:
@@ -92,15 +101,22 @@ def draw_time_warp(random: Generator, span: Span, voice: Voice) -> tuple[FloatAr
 
 
 def create_frame_labels(frame_count: int, boundaries: IntArray, labels: IntArray) -> IntArray:
-    frame_labels = np.zeros((frame_count, len(LABEL_COLUMNS)), np.int8)
+    frame_labels = np.zeros((frame_count, len(LABEL_COLUMNS)), np.int16)
     for (start, final_start, end), syllable_labels in zip(boundaries, labels, strict=True):
         nucleus_start = max(final_start, start + max(2, (end - start) // 6))
         coda_start = (nucleus_start + end) // 2
         frame_labels[start:nucleus_start, 0] = ONSET
         frame_labels[nucleus_start:coda_start, 0] = NUCLEUS
         frame_labels[coda_start:end, 0] = CODA
-        frame_labels[start:end, 1:] = syllable_labels
+        frame_labels[start:end, 1:] = *syllable_labels, end - start
     return frame_labels
+
+
+def draw_consonant_gains(random: Generator, pitch_hz: FloatArray) -> FloatArray:
+    """Return a gain for each sample. Voices and noise suppressors vary the consonants' level."""
+    frame_gains = np.where(pitch_hz > 0, 1, 10 ** (random.triangular(-20, 0, 5) / 20))
+    frame_positions = np.arange(len(pitch_hz) * HOP_LENGTH) / HOP_LENGTH - 0.5
+    return np.interp(frame_positions, np.arange(len(pitch_hz)), frame_gains)
 
 
 def synthesize_audio(
@@ -113,6 +129,7 @@ def synthesize_audio(
     else:
         source = (clip.samples, clip.pitch_hz, clip.pitch_marks)
         samples = overlap_add(*source, source_frames, pitch_hz, voice.formant_ratio, random)
+        samples *= draw_consonant_gains(random, pitch_hz)
     fade_in_length = HOP_LENGTH // 2
     fade_out_length = min(len(samples) // 3, int(draw_log_uniform(random, 1, 16) * HOP_LENGTH))
     samples[:fade_in_length] *= np.arange(fade_in_length) / fade_in_length
@@ -131,7 +148,8 @@ def render_span(random: Generator, span: Span, voice: Voice) -> Segment:
         )
     pitch_hz *= voice.pitch_ratio
     labels = create_frame_labels(len(pitch_hz), boundaries, utterance.labels[span.first : span.end])
-    return Segment(synthesize_audio(random, span, voice, source_frames, pitch_hz), labels, pitch_hz)
+    samples = synthesize_audio(random, span, voice, source_frames, pitch_hz)
+    return Segment(samples, labels, pitch_hz, compute_vowel_expansion(span, voice))
 
 
 def render_with_random_tone(random: Generator, span: Span, voice: Voice) -> Segment:
@@ -154,13 +172,14 @@ def render_with_random_tone(random: Generator, span: Span, voice: Voice) -> Segm
     samples *= np.repeat(gains, HOP_LENGTH)
     initial, final, _ = utterance.labels[span.first]
     labels = create_frame_labels(len(pitch_hz), boundaries, np.array([[initial, final, tone - 1]]))
-    return Segment(samples, labels, np.where(creak_ratios == 1, pitch_hz, 0))
+    pitch_hz = np.where(creak_ratios == 1, pitch_hz, 0)
+    return Segment(samples, labels, pitch_hz, compute_vowel_expansion(span, voice))
 
 
 def create_silence(frame_count: int) -> Segment:
     return Segment(
         np.zeros(frame_count * HOP_LENGTH, np.float32),
-        np.zeros((frame_count, len(LABEL_COLUMNS)), np.int8),
+        np.zeros((frame_count, len(LABEL_COLUMNS)), np.int16),
         np.zeros(frame_count),
     )
 
@@ -170,4 +189,5 @@ def concatenate_segments(segments: list[Segment]) -> Segment:
         np.concatenate([segment.samples for segment in segments]),
         np.concatenate([segment.labels for segment in segments]),
         np.concatenate([segment.pitch_hz for segment in segments]),
+        max(segment.vowel_expansion for segment in segments),
     )
