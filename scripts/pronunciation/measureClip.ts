@@ -20,12 +20,14 @@ interface PartMargins {
   changed: number[];
 }
 
-export interface ClipResult extends Record<SyllablePart, PartMargins> {
+export interface ClipVerdict {
   overall: number;
   isPassed: boolean;
   /** The coach found no error, and did not take the clip for another phrase. */
   isUncorrected: boolean;
 }
+
+export type ClipResult = ClipVerdict & Record<SyllablePart, PartMargins>;
 
 function measurePart(frames: AcousticFrames, target: Syllable[], part: SyllablePart): PartMargins {
   const listMargins = (syllables: readonly Syllable[]): number[] =>
@@ -40,15 +42,25 @@ function measurePart(frames: AcousticFrames, target: Syllable[], part: SyllableP
   return { right: listMargins(target), changed };
 }
 
-export async function measureClip(samples: Float32Array, pinyin: string): Promise<ClipResult> {
-  const frames = await runAcousticModel(samples);
-  const target = parseSyllables(pinyin);
-  const { overall, coachText } = assessSpeech(frames, target);
+export function judgeClip(
+  samples: Float32Array,
+  frames: AcousticFrames,
+  pinyin: string,
+): ClipVerdict {
+  const { overall, coachText } = assessSpeech(frames, parseSyllables(pinyin));
   return {
     overall,
     isPassed: hasSpeech(samples, frames) && overall >= PRONUNCIATION_PASS_SCORE,
     // Only encouragement opens with an exclamation.
     isUncorrected: coachText.startsWith("¡"),
+  };
+}
+
+export async function measureClip(samples: Float32Array, pinyin: string): Promise<ClipResult> {
+  const frames = await runAcousticModel(samples);
+  const target = parseSyllables(pinyin);
+  return {
+    ...judgeClip(samples, frames, pinyin),
     tone: measurePart(frames, target, "tone"),
     initial: measurePart(frames, target, "initial"),
     final: measurePart(frames, target, "final"),

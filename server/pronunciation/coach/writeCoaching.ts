@@ -38,7 +38,7 @@ const INCOMPLETE_PHRASE_TEXT =
 function listCertainErrors(syllables: readonly JudgedSyllable[]): CertainError[] {
   const errors = syllables.flatMap((judged, syllableIndex) =>
     syllablePartSchema.options
-      .filter((part) => isCertainError(judged[part].margin, syllables.length))
+      .filter((part) => isCertainError(part, judged[part].margin, syllables.length))
       .map((part) => {
         const text = judged.isSkipped
           ? `No oímos ${quoteSyllable(judged.syllable)}. Ve con calma y di todas las sílabas.`

@@ -4,12 +4,18 @@ import { CLASS_NAMES, type AcousticFrames, type OutputName } from "./acousticFra
 
 const MODEL_PATH = resolveProjectPath("server/pronunciation/model/model.onnx");
 
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  // The worker pool provides the parallelism.
+  intraOpNumThreads: 1,
+  // A pattern serves one input length. It doubles the working memory and saves no time.
+  enableMemPattern: false,
+};
+
 let sessionPromise: Promise<InferenceSession> | undefined;
 
 /** `samples` is mono at 16 kHz. The graph computes its own features, as it did in training. */
 export async function runAcousticModel(samples: Float32Array): Promise<AcousticFrames> {
-  // The worker pool provides the parallelism, so each session uses one thread.
-  sessionPromise ??= InferenceSession.create(MODEL_PATH, { intraOpNumThreads: 1 });
+  sessionPromise ??= InferenceSession.create(MODEL_PATH, SESSION_OPTIONS);
   const session = await sessionPromise;
   const outputs = await session.run({ waveform: new Tensor(samples) });
   const pitchHz = outputs.pitchHz?.data as Float32Array;

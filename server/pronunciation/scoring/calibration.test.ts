@@ -10,5 +10,8 @@ it.each([
 });
 
 it("needs more evidence of an error in a long sentence than in a lone syllable", () => {
-  expect([isCertainError(-1.5, 1), isCertainError(-1.5, 20)]).toEqual([true, false]);
+  expect([isCertainError("tone", -1.5, 1), isCertainError("tone", -1.5, 20)]).toEqual([
+    true,
+    false,
+  ]);
 });

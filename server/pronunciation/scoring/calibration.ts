@@ -7,7 +7,7 @@ export const UNUSUAL_CONFUSION_WEIGHT = 0.03;
 
 /** The log odds at which a part scores `PART_PASS_SCORE`. Lower is more lenient. */
 export const PASS_LOG_ODDS: Record<SyllablePart, number> = {
-  tone: -1,
+  tone: -1.4,
   initial: -0.7,
   final: -0.1,
 };
@@ -17,8 +17,15 @@ const MARGIN_SCALE = 0.8;
 
 /** How far below 0 the margin of a lone syllable must be for the coach to name the error. */
 const CERTAINTY_MARGIN = 0.8;
-/** Each syllable is another chance of a false alarm, so a longer target needs a wider margin. */
-const CERTAINTY_MARGIN_PER_DOUBLING = 0.8;
+/**
+ * Each syllable is another chance of a false alarm, so a longer target needs a wider margin. Tones
+ * have fewer classes, so their log odds span a narrower range.
+ */
+const CERTAINTY_MARGINS_PER_DOUBLING: Record<SyllablePart, number> = {
+  tone: 0.6,
+  initial: 0.9,
+  final: 0.9,
+};
 
 /** Speech with a lower mean `similarity` of its initials and finals is another phrase. */
 export function getMinPhraseSimilarity(syllableCount: number): number {
@@ -33,6 +40,8 @@ export function convertMarginToScore(margin: number): number {
   return Math.round(100 / (1 + failureOdds));
 }
 
-export function isCertainError(margin: number, syllableCount: number): boolean {
-  return -margin > CERTAINTY_MARGIN + CERTAINTY_MARGIN_PER_DOUBLING * Math.log2(syllableCount);
+export function isCertainError(part: SyllablePart, margin: number, syllableCount: number): boolean {
+  return (
+    -margin > CERTAINTY_MARGIN + CERTAINTY_MARGINS_PER_DOUBLING[part] * Math.log2(syllableCount)
+  );
 }

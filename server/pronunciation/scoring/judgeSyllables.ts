@@ -25,8 +25,6 @@ export interface PartJudgment {
 
 export interface JudgedSyllable extends AlignedSyllable, Record<SyllablePart, PartJudgment> {}
 
-/** The share of a syllable, from its start, in which each part is judged. */
-const JUDGED_SHARES: Record<SyllablePart, number> = { tone: 1, initial: 0.5, final: 1 };
 /** How much a usual confusion counts as an attempt at the target. */
 const CONFUSION_SIMILARITY = 0.3;
 
@@ -47,10 +45,8 @@ function judgePart(
 ): PartJudgment {
   const [expected] = accepted;
   if (aligned.isSkipped) return { margin: -Infinity, similarity: -Infinity, expected, heard: "" };
-  const { startFrame } = aligned;
-  const endFrame = startFrame + Math.ceil(JUDGED_SHARES[part] * (aligned.endFrame - startFrame));
   const getProbability = (className: string): number =>
-    computeProbability(getLogProbabilities(frames, part, className), { startFrame, endFrame });
+    computeProbability(getLogProbabilities(frames, part, className), aligned);
 
   const alternatives = CLASS_NAMES[part]
     .filter((className) => !accepted.includes(className))
