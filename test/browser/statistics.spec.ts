@@ -11,7 +11,10 @@ test("the plots show the learner's study offline, at their first opening", async
   await syncFromOtherDevice(page, learner, [
     [{ type: "cardRated", wordId: word.id, rating: "good" }, 0],
   ]);
+  // "networkidle" can occur before Home has requested the words.
+  const wordsResponse = page.waitForResponse("**/me/words");
   await page.goto("/");
+  await (await wordsResponse).finished();
   await getButton(page, "Estadísticas").waitFor();
   await page.waitForLoadState("networkidle");
   await context.setOffline(true);
