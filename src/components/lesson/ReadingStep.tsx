@@ -17,6 +17,8 @@ import { useLessonBundle } from "./LessonBundleContext";
 import type { StepProps } from "./StepBody";
 
 const DRAW_DISTANCE = 150;
+/** A phone has room for at most this many lines under a question, before any scrolling. */
+const REFERENCE_LINES_IN_VIEW = 3;
 
 interface ReadingLineProps {
   line: StepOfKind<"reading">["lines"][number];
@@ -57,7 +59,9 @@ export function ReadingReference({ step }: { step: StepOfKind<"reading"> }): Rea
     <Card gap="tile">
       <AppText variant="label">{t("lesson.reading.text")}</AppText>
       {step.lines.map((line, index) => (
-        <ReadingLine key={index} line={line} showsTranslation={false} canLookUp={false} />
+        <IsOffscreenContext key={index} value={index >= REFERENCE_LINES_IN_VIEW}>
+          <ReadingLine line={line} showsTranslation={false} canLookUp={false} />
+        </IsOffscreenContext>
       ))}
     </Card>
   );
