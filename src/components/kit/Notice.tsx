@@ -20,8 +20,9 @@ export function showNotice(message: string, kind: NoticeKind = "success"): void 
 }
 
 function Notice({ message, kind }: { message: string | undefined; kind: NoticeKind }): ReactNode {
+  const isWide = useIsWideLayout();
   return (
-    <Tile role="alert" style={styles.notice}>
+    <Tile role="alert" style={[styles.notice, isWide && styles.wideNotice]}>
       <Row>
         <Icon name={kind === "success" ? "checkmark-circle" : "alert-circle"} color={kind} />
         <AppText variant="strong">{message}</AppText>
@@ -46,4 +47,6 @@ const styles = StyleSheet.create({
     marginHorizontal: PAGE_INSETS.side,
     boxShadow: SHADOWS.primaryButton,
   },
+  // It slides in across the top bar, where it would intercept a click on a link.
+  wideNotice: { pointerEvents: "none" },
 });

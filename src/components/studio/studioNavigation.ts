@@ -4,7 +4,10 @@ import { router, useLocalSearchParams } from "expo-router";
 import { z } from "zod";
 import { callEndpoint } from "@/src/api/client";
 import { getErrorMessage } from "@/src/api/errors";
-import { openConsoleDetail, openConsolePage } from "@/src/components/console/kit/consoleNavigation";
+import {
+  openConsoleDetail,
+  useOpenConsolePage,
+} from "@/src/components/console/kit/consoleNavigation";
 import { showNotice } from "@/src/components/kit/Notice";
 import { i18n } from "@/src/i18n/i18n";
 
@@ -29,25 +32,31 @@ export function openSubject(view: "booth" | "review", params: StudioParams): voi
   openConsoleDetail("studio", view, Object.fromEntries(entries));
 }
 
-async function openNextSubject({
+/** Undefined at the end of the queue. */
+async function findNextSubjectId({
   subjectId,
   queue,
   stage,
   levelId,
   q,
-}: StudioParams): Promise<void> {
+}: StudioParams): Promise<string | undefined> {
   const query = { queue, stage, levelId, q, afterId: subjectId };
   const [nextItem] = (await callEndpoint(listStudioQueueEndpoint, { query })).items;
-  if (nextItem) return router.setParams({ subjectId: nextItem.subject.id });
-  showNotice(i18n.t("studio.endOfQueue"));
-  return openConsolePage("studio");
+  return nextItem?.subject.id;
 }
 
 /** Returns a function that opens the queue's next subject, or the queue itself at its end. */
 export function useNextSubject(params: StudioParams): () => void {
+  const openConsolePage = useOpenConsolePage();
   const { mutate } = useMutation({
-    mutationFn: openNextSubject,
+    mutationFn: findNextSubjectId,
     onError: (error) => showNotice(getErrorMessage(error), "danger"),
   });
-  return () => mutate(params);
+  const openNextSubject = (subjectId: string | undefined): void => {
+    if (subjectId) return router.setParams({ subjectId });
+    showNotice(i18n.t("studio.endOfQueue"));
+    return openConsolePage("studio");
+  };
+  // A callback passed to `mutate` is dropped if the editor leaves during the request.
+  return () => mutate(params, { onSuccess: openNextSubject });
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Image, ScrollView } from "react-native";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, RADII } from "@/constants/layout";
 import { ScriptSwitches } from "@/src/components/chinese/ScriptSwitches";
-import { openConsolePage } from "@/src/components/console/kit/consoleNavigation";
+import { useOpenConsolePage } from "@/src/components/console/kit/consoleNavigation";
 import { AppText } from "@/src/components/kit/AppText";
 import { IconButton } from "@/src/components/kit/IconButton";
 import { Row } from "@/src/components/kit/Layout";
@@ -16,6 +16,7 @@ export function ConsoleTopBar({ currentPageName }: { currentPageName: string }):
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideLayout();
+  const openConsolePage = useOpenConsolePage();
 
   const links = (
     <Row gap="tight" role="navigation" justify="center" wraps={isWide} grows={isWide}>

@@ -14,7 +14,7 @@ import { sendAuthorizedRequest } from "@/src/api/client";
 import { refreshEditorQueries, uploadFile } from "@/src/api/editor";
 import { getErrorMessage } from "@/src/api/errors";
 import { FileButton } from "@/src/components/console/kit/browserFields";
-import { openConsolePage } from "@/src/components/console/kit/consoleNavigation";
+import { useOpenConsolePage } from "@/src/components/console/kit/consoleNavigation";
 import { ConsolePage } from "@/src/components/console/kit/ConsolePage";
 import { LevelChips } from "@/src/components/console/kit/LevelChips";
 import { Section } from "@/src/components/console/kit/Section";
@@ -69,6 +69,7 @@ function ExportSection(): ReactNode {
 
 function ImportFooter({ file, report }: { file: File; report: ImportReport }): ReactNode {
   const { t } = useTranslation();
+  const openConsolePage = useOpenConsolePage();
   const count = report.rows.length;
   const submission = useMutation({
     mutationFn: () =>

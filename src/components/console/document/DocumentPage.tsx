@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/src/components/kit/AppText";
 import { Icon } from "@/src/components/kit/Icon";
 import { Column, Row } from "@/src/components/kit/Layout";
-import { openConsolePage } from "../kit/consoleNavigation";
+import { useOpenConsolePage } from "../kit/consoleNavigation";
 import { ConsolePage } from "../kit/ConsolePage";
 import { Section } from "../kit/Section";
 import { DocumentFooter } from "./DocumentFooter";
@@ -40,11 +40,12 @@ export function DocumentPage<Content>({
 }: DocumentPageProps<Content>): ReactNode {
   const { t } = useTranslation();
   const { page } = useLocalSearchParams<{ page: string }>();
+  const openConsolePage = useOpenConsolePage();
   const { problems } = editor.document;
 
   useEffect(() => {
     if (editor.isDeleted) openConsolePage(page);
-  }, [editor.isDeleted, page]);
+  }, [editor.isDeleted, openConsolePage, page]);
 
   return (
     <ConsolePage

@@ -7,7 +7,7 @@ import { AppText } from "@/src/components/kit/AppText";
 import { IconButton } from "@/src/components/kit/IconButton";
 import { Column, Row } from "@/src/components/kit/Layout";
 import { ScreenBody } from "@/src/components/kit/Screen";
-import { openConsolePage } from "./consoleNavigation";
+import { useOpenConsolePage } from "./consoleNavigation";
 
 interface ConsolePageProps {
   title: string;
@@ -31,6 +31,7 @@ export function ConsolePage({
 }: ConsolePageProps): ReactNode {
   const { t } = useTranslation();
   const { page, id } = useLocalSearchParams<{ page: string; id?: string }>();
+  const openConsolePage = useOpenConsolePage();
   const closeDetail = (): void => (router.canGoBack() ? router.back() : openConsolePage(page));
   return (
     <ScreenBody width={width} footer={footer}>

@@ -1,8 +1,26 @@
-import { router } from "expo-router";
+import type { NavigationProp } from "@react-navigation/native";
+import { router, useNavigation } from "expo-router";
 
-/** Unmounts an open detail page, so a form with unsaved changes gets to ask first. */
-export function openConsolePage(page: string): void {
-  router.dismissTo({ pathname: "/admin/[page]", params: { page } });
+const PAGE_ROUTE_NAME = "[page]/index";
+
+type ConsoleNavigation = NavigationProp<Record<string, { page: string } | undefined>>;
+
+/**
+ * Returns a function that makes `page` the only screen of the stack. If it is already mounted, it
+ * keeps its state. A form with unsaved changes asks before it is removed.
+ */
+export function useOpenConsolePage(): (page: string) => void {
+  const navigation = useNavigation<ConsoleNavigation>();
+  return (page) => {
+    const mountedRoute = navigation
+      .getState()
+      .routes.find(({ name, params }) => name === PAGE_ROUTE_NAME && params?.page === page);
+    // Not router.dismissTo: when its history.go takes over 100 ms, the router treats the event as
+    // the browser's back button and opens the previous page.
+    navigation.reset({
+      routes: [{ key: mountedRoute?.key, name: PAGE_ROUTE_NAME, params: { page } }],
+    });
+  };
 }
 
 /** The current page stays mounted, and keeps its state for the way back. */
