@@ -1,6 +1,7 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import { test as baseTest, expect, type Page } from "@playwright/test";
 import { Pool } from "pg";
+import type { DevServerInfo } from "../../dev/forkDevServer";
 import {
   signUpLearner,
   storeTokens,
@@ -8,19 +9,19 @@ import {
   type LearnerOptions,
 } from "./support/learners";
 import { MailboxClient } from "./support/mailbox";
-import { getServerInfo } from "./support/serverInfo";
+import { getSharedServerInfo, startTestServer } from "./support/testServer";
+
+const SERVER_START_TIMEOUT_MS = 600_000;
 
 interface TestFixtures {
+  /** First attempts share one server. A retry gets its own, without the failed attempt's data. */
+  serverInfo: DevServerInfo;
+  database: Pool;
   mailbox: MailboxClient;
   /** Creates an onboarded learner without touching the page. */
   createLearner: (options?: LearnerOptions) => Promise<BrowserLearner>;
   /** Creates an onboarded learner and signs the page in. Follow it with `page.goto`. */
   signIn: (options?: LearnerOptions) => Promise<BrowserLearner>;
-}
-
-interface WorkerFixtures {
-  /** The server's database, which all tests of a run share. */
-  database: Pool;
 }
 
 /** The app does this when another user signs in, and the `signIn` fixture bypasses the app. */
@@ -32,8 +33,18 @@ async function clearQueryCache(page: Page): Promise<void> {
   });
 }
 
-export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
-  baseURL: ({}, provide) => provide(`http://127.0.0.1:${getServerInfo().apiPort}`),
+export const test = baseTest.extend<TestFixtures>({
+  serverInfo: [
+    async ({}, provide, { retry }) => {
+      if (retry === 0) return provide(getSharedServerInfo());
+      const server = await startTestServer();
+      await provide(server.info);
+      await server.stop();
+    },
+    { timeout: SERVER_START_TIMEOUT_MS },
+  ],
+
+  baseURL: ({ serverInfo }, provide) => provide(`http://127.0.0.1:${serverInfo.apiPort}`),
 
   page: async ({ page }, provide) => {
     const uncaughtErrors: Error[] = [];
@@ -42,16 +53,13 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     expect(uncaughtErrors, "uncaught errors in the page").toEqual([]);
   },
 
-  database: [
-    async ({}, provide) => {
-      const pool = new Pool({ connectionString: getServerInfo().databaseUrl, max: 1 });
-      await provide(pool);
-      await pool.end();
-    },
-    { scope: "worker" },
-  ],
+  database: async ({ serverInfo }, provide) => {
+    const pool = new Pool({ connectionString: serverInfo.databaseUrl, max: 1 });
+    await provide(pool);
+    await pool.end();
+  },
 
-  mailbox: ({}, provide) => provide(new MailboxClient(getServerInfo().mailboxUrl)),
+  mailbox: ({ serverInfo }, provide) => provide(new MailboxClient(serverInfo.mailboxUrl)),
 
   createLearner: ({ request, mailbox, database }, provide) =>
     provide((options) => signUpLearner({ request, mailbox, database }, options)),

@@ -2,15 +2,17 @@ import { getSyllableSourcePath } from "@tonada/server/voices/collections";
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { waitForExit } from "../../dev/childProcesses";
-import { forkVoiceImport } from "../../dev/forkDevServer";
+import { forkVoiceImport, type DevServerInfo } from "../../dev/forkDevServer";
 import { createSpeechWav } from "../support/syntheticSpeech";
 import { expect, test } from "./fixtures";
 import { matchPronunciationStep, openLessonStep } from "./support/lessonSteps";
-import { getServerInfo } from "./support/serverInfo";
 
 const PINYIN_BY_RECORDING_KEY = { ma1: "mā", ma2: "má", ma3: "mǎ", ma4: "mà", ma5: "ma" };
 
-async function importSyntheticTones(voicesDirectory: string): Promise<void> {
+async function importSyntheticTones(
+  serverInfo: DevServerInfo,
+  voicesDirectory: string,
+): Promise<void> {
   for (const key of Object.keys(PINYIN_BY_RECORDING_KEY)) {
     const filePath = path.join(voicesDirectory, getSyllableSourcePath(key));
     await mkdir(path.dirname(filePath), { recursive: true });
@@ -18,11 +20,15 @@ async function importSyntheticTones(voicesDirectory: string): Promise<void> {
     const wav = key === "ma5" ? createSpeechWav("ma3", { syllableSec: 0.2 }) : createSpeechWav(key);
     await writeFile(filePath, wav);
   }
-  await waitForExit(forkVoiceImport(getServerInfo(), voicesDirectory));
+  await waitForExit(forkVoiceImport(serverInfo, voicesDirectory));
 }
 
-test("tapping mā opens the syllable ma with audio for all tones", async ({ page, signIn }) => {
-  await importSyntheticTones(test.info().outputPath("voices"));
+test("tapping mā opens the syllable ma with audio for all tones", async ({
+  page,
+  signIn,
+  serverInfo,
+}) => {
+  await importSyntheticTones(serverInfo, test.info().outputPath("voices"));
   await openLessonStep(page, await signIn(), matchPronunciationStep("妈妈"));
   const entryResponse = page.waitForResponse("/syllables/ma");
   await page.getByRole("link", { name: "mā", exact: true }).click();

@@ -1,11 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { PROJECT_DIRECTORY, waitForExit } from "../../../dev/childProcesses";
-import { forkVoiceImport } from "../../../dev/forkDevServer";
+import { waitForExit } from "../../../dev/childProcesses";
 import { spawnExpo } from "../../../dev/spawnExpo";
-import { startWebServer } from "./startWebServer";
-
-const WEB_DIRECTORY = path.join(PROJECT_DIRECTORY, "dev/dist");
+import { startTestServer, WEB_DIRECTORY } from "./testServer";
 
 async function exportWebApp(): Promise<void> {
   if (process.env.REUSE_WEB_EXPORT && existsSync(path.join(WEB_DIRECTORY, "index.html"))) return;
@@ -17,10 +14,7 @@ async function exportWebApp(): Promise<void> {
 /** Exports and serves the web app. Returns the teardown. */
 export default async function startTestStack(): Promise<() => Promise<void>> {
   await exportWebApp();
-  const { info, stop } = await startWebServer(WEB_DIRECTORY);
-
-  const voicesDirectory = process.env.VOICES_DIRECTORY;
-  if (voicesDirectory) await waitForExit(forkVoiceImport(info, voicesDirectory));
+  const { info, stop } = await startTestServer();
 
   // Playwright's workers inherit this process's environment.
   process.env.DEV_SERVER_INFO = JSON.stringify(info);
