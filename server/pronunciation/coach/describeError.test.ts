@@ -26,6 +26,7 @@ it.each<[string, SyllablePart, string, string]>([
   ["hao3", "initial", "", "En «hǎo» oímos «ǎo». La h no es muda"],
   ["re4", "initial", "l", "En «rè» oímos «lè». La r no vibra"],
   ["nv3", "final", "u", "En «nǚ» oímos «nǔ». Para la ü"],
+  ["qu4", "final", "u", "En «qù» oímos la u española. Tras j, q, x o y, la u escrita es una ü."],
   ["shi4", "final", "i", "En «shì» oímos la i española."],
   ["xin1", "final", "ing", "En «xīn» oímos «xīng». Termina en -n:"],
 ])("describes %s with its %s heard as “%s”", (pinyin, part, heard, expected) => {

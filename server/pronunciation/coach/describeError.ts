@@ -3,7 +3,7 @@ import type { Syllable } from "@tonada/core/chinese/syllable";
 import { SYLLABLE_TABLE, type SyllableParts } from "@tonada/core/chinese/syllableTable";
 import type { SyllablePart } from "@tonada/core/contract/pronunciation";
 import type { PartJudgment } from "../scoring/judgeSyllables";
-import { getFinalAdvice } from "./finalAdvice";
+import { getFinalAdvice, UNWRITTEN_UMLAUT_NOTE } from "./finalAdvice";
 import { getInitialAdvice } from "./initialAdvice";
 import { getToneAdvice, SANDHI_ADVICE, TONE_NAMES } from "./toneAdvice";
 
@@ -27,6 +27,7 @@ function describeHeardSound(syllable: Syllable, part: keyof SyllableParts, heard
   if (part === "initial") return heard ? `una «${heard}» al inicio` : "la vocal sin su consonante";
   if (heard === "-i") return "la vocal zumbada de «zi»";
   if (heard === "i") return "la i española";
+  if (syllable.final.startsWith("v") && heard.startsWith("u")) return "la u española";
   return `el final «${SPELLED_FINALS[heard] ?? heard.replace("v", "ü")}»`;
 }
 
@@ -42,5 +43,10 @@ export function describeError(syllable: Syllable, part: SyllablePart, error: Sub
   if (part === "tone") return describeToneError(syllable, error);
   const getAdvice = part === "initial" ? getInitialAdvice : getFinalAdvice;
   const heardSound = describeHeardSound(syllable, part, error.heard);
-  return `En ${quoteSyllable(syllable)} oímos ${heardSound}. ${getAdvice(error.expected, error.heard)}`;
+  const hasUnwrittenUmlaut = error.expected.startsWith("v") && !syllable.base.includes("v");
+  return [
+    `En ${quoteSyllable(syllable)} oímos ${heardSound}.`,
+    ...(hasUnwrittenUmlaut ? [UNWRITTEN_UMLAUT_NOTE] : []),
+    getAdvice(error.expected, error.heard),
+  ].join(" ");
 }

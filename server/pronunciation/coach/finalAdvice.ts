@@ -1,3 +1,4 @@
+export const UNWRITTEN_UMLAUT_NOTE = "Tras j, q, x o y, la u escrita es una ü.";
 const UMLAUT_ADVICE =
   "Para la ü, di una i y, sin mover la lengua, redondea los labios como al silbar.";
 const FRONT_NASAL_ADVICE =

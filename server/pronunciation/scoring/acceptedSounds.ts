@@ -4,6 +4,16 @@ import type { SyllablePart } from "@tonada/core/contract/pronunciation";
 /** For each part, the model's classes that a native speaker could use. The first is the usual one. */
 export type AcceptedSounds = Record<SyllablePart, readonly [string, ...string[]]>;
 
+/** Whether a phrase ends after a syllable. */
+export type PhraseBoundary = "absent" | "possible" | "present";
+
+/** A third tone before another. Sandhi is compulsory inside a phrase, and optional across its end. */
+const SANDHI_TONES: Record<PhraseBoundary, AcceptedSounds["tone"]> = {
+  absent: ["2"],
+  possible: ["2", "3"],
+  present: ["3", "2"],
+};
+
 /** Finals that are too rare for the model to have learned a class of their own. */
 const RARE_FINALS: Record<string, AcceptedSounds["final"]> = {
   o: ["uo", "ao", "ou"],
@@ -34,21 +44,20 @@ function listAcceptedFinals({ base, final, hasErhua }: Syllable): AcceptedSounds
 function listAcceptedTones(
   { tone }: Syllable,
   next: Syllable | undefined,
-  canEndPhrase: boolean,
+  boundary: PhraseBoundary,
 ): AcceptedSounds["tone"] {
   if (tone !== 3) return [String(tone)];
-  if (next?.tone === 3) return canEndPhrase ? ["2", "3"] : ["2"];
+  if (next?.tone === 3) return SANDHI_TONES[boundary];
   return next?.tone === NEUTRAL_TONE && NEUTRALIZED_THIRD_TONES.has(next.base) ? ["3", "2"] : ["3"];
 }
 
-/** Third-tone sandhi is compulsory inside a phrase, and optional where `syllable` can end one. */
 export function listAcceptedSounds(
   syllable: Syllable,
   next: Syllable | undefined,
-  canEndPhrase = true,
+  boundary: PhraseBoundary = "possible",
 ): AcceptedSounds {
   return {
-    tone: listAcceptedTones(syllable, next, canEndPhrase),
+    tone: listAcceptedTones(syllable, next, boundary),
     initial: [syllable.initial],
     final: listAcceptedFinals(syllable),
   };

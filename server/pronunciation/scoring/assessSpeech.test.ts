@@ -58,6 +58,7 @@ describe("third-tone sandhi", () => {
 
   it.each([
     ["ni3 hao3", "ni3 hao3", "ni3 tone"],
+    ["wo3 hen3 hao3", "wo3 hen3 hao3", "hen3 tone"],
     ["ni2 hao2", "ni3 hao3", "hao3 tone"],
     ["wo2 men5", "wo3 men5", "wo3 tone"],
   ])("refuses %s for %s", (spoken, target, expected) => {
@@ -118,6 +119,7 @@ describe("the coach", () => {
   it.each([
     ["ni2 hao3", "ni3 hao3", "¡Excelente!"],
     ["ni3 hao3", "ni3 hao3", "Ante otro tercer tono"],
+    ["ni2 hao4 _ wo3 jiao4", "ni3 hao3 wo3 jiao4", "en vez del tercer tono"],
     ["xie4 xie5", "ni3 hao3", "frase distinta"],
     ["ban4", "pang4", "Termina en -ng"],
     ["wo3 lao3 shi1", "wo3 shi4 lao3 shi1", "No oímos «shì»"],

@@ -7,7 +7,7 @@ import {
   type FrameRange,
 } from "../model/acousticFrames";
 import { computeMean, computeSum } from "../statistics";
-import { listAcceptedSounds, type AcceptedSounds } from "./acceptedSounds";
+import { listAcceptedSounds, type AcceptedSounds, type PhraseBoundary } from "./acceptedSounds";
 import type { AlignedSyllable } from "./alignSyllables";
 import { getMinPhraseSimilarity, PASS_LOG_ODDS, UNUSUAL_CONFUSION_WEIGHT } from "./calibration";
 import { isUsualConfusion } from "./confusions";
@@ -66,6 +66,16 @@ function judgePart(
   };
 }
 
+/** Pinyin shows no phrasing, so only the last two syllables are known to be one phrase. */
+function findPhraseBoundary(
+  aligned: AlignedSyllable,
+  next: AlignedSyllable | undefined,
+  isPenultimate: boolean,
+): PhraseBoundary {
+  if (isBeforePause(aligned, next)) return "present";
+  return isPenultimate ? "absent" : "possible";
+}
+
 /** Compares each part of each syllable with the other sounds that could stand there. */
 export function judgeSyllables(
   frames: AcousticFrames,
@@ -73,9 +83,8 @@ export function judgeSyllables(
 ): JudgedSyllable[] {
   return syllables.map((aligned, index) => {
     const next = syllables[index + 1];
-    // Pinyin shows no phrasing, so only two connected syllables are known to be one phrase.
-    const canEndPhrase = syllables.length > 2 || isBeforePause(aligned, next);
-    const accepted = listAcceptedSounds(aligned.syllable, next?.syllable, canEndPhrase);
+    const boundary = findPhraseBoundary(aligned, next, index === syllables.length - 2);
+    const accepted = listAcceptedSounds(aligned.syllable, next?.syllable, boundary);
     return {
       ...aligned,
       tone: judgePart(frames, aligned, "tone", accepted.tone),
