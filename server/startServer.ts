@@ -1,5 +1,6 @@
 import { millisecondsInHour } from "date-fns/constants";
 import type { FastifyInstance } from "fastify";
+import { access, constants, mkdir } from "node:fs/promises";
 import { deleteExpiredRows } from "./auth/deleteExpiredRows";
 import { buildApp } from "./buildApp";
 import type { ServerContext } from "./context";
@@ -8,6 +9,7 @@ import { closeDatabase } from "./database/database";
 import { unwrapQueryError } from "./database/errors";
 import { migrateDatabase } from "./database/migrateDatabase";
 import { listenOnPort } from "./http/listenOnPort";
+import { StartupError } from "./startup";
 import { startRenderWorker } from "./studio/renderQueue";
 
 export interface RunningServer {
@@ -15,6 +17,15 @@ export interface RunningServer {
   port: number;
   /** Stops accepting connections, finishes the requests in progress, and closes the database. */
   close(): Promise<void>;
+}
+
+async function ensureMediaDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (cause) {
+    throw new StartupError(`MEDIA_DIRECTORY ${directory} is not writable: ${String(cause)}`);
+  }
 }
 
 async function loadAndLogCourse({ context, log }: FastifyInstance): Promise<void> {
@@ -42,6 +53,7 @@ export async function startServer(
   beforeListen?: () => Promise<void>,
 ): Promise<RunningServer> {
   const { DATABASE_URL, HOST, PORT } = context.settings;
+  await ensureMediaDirectory(context.mediaStore.rootDirectory);
   await migrateDatabase(DATABASE_URL);
   const app = await buildApp(context);
   await loadAndLogCourse(app);

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
-import { setTimeout as sleep } from "node:timers/promises";
+import pRetry from "p-retry";
 import type { Settings } from "../settings";
 import { StartupError } from "../startup";
 import { getSourceUrl } from "./collections";
@@ -12,7 +12,6 @@ export interface VoiceSource {
 }
 
 const DOWNLOAD_TIMEOUT_MS = 20_000;
-const RETRY_DELAYS_MS = [250, 2000];
 
 async function downloadFile(url: string): Promise<Uint8Array | null> {
   const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
@@ -22,15 +21,8 @@ async function downloadFile(url: string): Promise<Uint8Array | null> {
   return content;
 }
 
-async function downloadWithRetries(url: string): Promise<Uint8Array | null> {
-  for (const delayMs of RETRY_DELAYS_MS) {
-    try {
-      return await downloadFile(url);
-    } catch {
-      await sleep(delayMs);
-    }
-  }
-  return downloadFile(url);
+function downloadWithRetries(url: string): Promise<Uint8Array | null> {
+  return pRetry(() => downloadFile(url), { retries: 2, minTimeout: 500 });
 }
 
 export function createHttpSource(baseUrl: string): VoiceSource {

@@ -2,13 +2,14 @@ import { getWordRecordingKey } from "@tonada/core/chinese/playbackPlan";
 import { getDictionaryEntryEndpoint } from "@tonada/core/contract/word";
 import { recordings } from "@tonada/server/course/tables";
 import { listenOnPort } from "@tonada/server/http/listenOnPort";
+import { startVoiceImport } from "@tonada/server/voices/backgroundImport";
 import { importVoices } from "@tonada/server/voices/importVoices";
 import { createDirectorySource, createHttpSource } from "@tonada/server/voices/voiceSource";
 import { eq } from "drizzle-orm";
 import Fastify from "fastify";
 import { mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { afterAll, beforeEach, describe, expect, it } from "vitest";
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from "vitest";
 import { encodeWav } from "../support/encodeWav";
 import { createLearner } from "../support/learners";
 import { createSpeechWav } from "../support/syntheticSpeech";
@@ -117,6 +118,12 @@ describe("over HTTP", async () => {
   it("retries a failed download", async () => {
     remainingFailureCount = 1;
     expect((await importVoices(context, source)).importedCount).toBe(3);
+  });
+
+  it("finishes the server's import by itself after an outage", async () => {
+    remainingFailureCount = 3;
+    onTestFinished(startVoiceImport(server.app, source).stop);
+    await expect.poll(() => findRecording("sun4"), { timeout: 30_000 }).toBeDefined();
   });
 
   it("resumes an interrupted import without downloading stored files again", async () => {

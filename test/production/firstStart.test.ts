@@ -56,6 +56,12 @@ it("grants nothing for the local store's proof", async () => {
   expect((await learner.call(getAccountEndpoint)).entitlement.premium).toBe(false);
 });
 
+it("exits when the media directory cannot be created", () => {
+  const env = { ...deployment.environment, MEDIA_DIRECTORY: path.join(voicePath, "media") };
+  const result = spawnSync(process.execPath, [SERVER_ENTRY_PATH], { env, encoding: "utf8" });
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining("MEDIA_DIRECTORY") });
+});
+
 it("exits with the name of a missing setting", () => {
   const env = { ...deployment.environment, TOKEN_SECRET: undefined };
   expect(spawnSync(process.execPath, [SERVER_ENTRY_PATH], { env, encoding: "utf8" })).toMatchObject(
