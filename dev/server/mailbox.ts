@@ -36,13 +36,13 @@ function createSmtpServer(onMessage: (message: ReceivedMessage) => void): SMTPSe
   return server.on("error", (error) => console.error(`Dev mailbox: ${error.message}`));
 }
 
-/** Receives SMTP on a free port, and shows the messages, newest first, over HTTP on `pagePort`. */
-export async function startMailbox(pagePort: number): Promise<Mailbox> {
+/** Receives SMTP on `smtpPort`, and shows the messages, newest first, over HTTP on `pagePort`. */
+export async function startMailbox(pagePort: number, smtpPort = 0): Promise<Mailbox> {
   let messages: ReceivedMessage[] = [];
   const smtpServer = createSmtpServer((message) => {
     messages = [message, ...messages].slice(0, MAX_MESSAGES);
   });
-  await once(smtpServer.listen(0, HOST), "listening");
+  await once(smtpServer.listen(smtpPort, HOST), "listening");
 
   const pageServer = Fastify();
   pageServer.get("/", (_request, reply) =>

@@ -26,9 +26,10 @@ function buildCodeMessage(email: string, code: string): MailMessage {
   return { to: email, subject: `${code} es tu código de Tonada`, text: paragraphs.join("\n\n") };
 }
 
-/** Replaces any earlier code of `email`. */
+/** Replaces any earlier code of `email`, unless the message cannot be sent. */
 export async function sendSignInCode(context: ServerContext, email: string): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
+  await context.mailer.sendMessage(buildCodeMessage(email, code));
   const row = {
     email,
     codeHash: hashCode(context, email, code),
@@ -39,7 +40,6 @@ export async function sendSignInCode(context: ServerContext, email: string): Pro
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.email, set: row });
-  await context.mailer.sendMessage(buildCodeMessage(email, code));
 }
 
 /** Throws a 401 unless `code` is valid. Each statement is atomic, so concurrent attempts count. */

@@ -79,9 +79,8 @@ it("returns 503 while the mail server is down, without using up the rate limit",
     expect([response.statusCode, response.json().code]).toEqual([503, "mail_unavailable"]);
   }
 
-  const mailbox = await startMailbox(0);
+  const mailbox = await startMailbox(0, Number(new URL(stoppedMailbox.smtpUrl).port));
   onTestFinished(mailbox.close);
-  context.mailer = createSmtpMailer(mailbox.smtpUrl, "hola@tonada.test");
   expect((await requestCode()).statusCode).toBe(204);
 });
 

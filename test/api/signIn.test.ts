@@ -4,7 +4,7 @@ import { hashPassword } from "@tonada/server/auth/passwords";
 import { signInCodes } from "@tonada/server/auth/tables";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import { afterAll, describe, expect, it } from "vitest";
+import { afterAll, describe, expect, it, vi } from "vitest";
 import { createApiClient } from "../support/apiClient";
 import { createLearner } from "../support/learners";
 import { findSignInCode } from "../support/signInCode";
@@ -117,6 +117,13 @@ describe("sign-in by password", async () => {
   });
 });
 
+it("keeps a code valid when its replacement cannot be sent", async () => {
+  const body = await requestCode();
+  vi.spyOn(server.context.mailer, "sendMessage").mockRejectedValueOnce(new Error("SMTP is down"));
+  await server.visitor.request(requestCodeEndpoint, { body: { email: body.email } });
+  expect((await trySignIn(body)).statusCode).toBe(200);
+});
+
 it("logs no code, token or query string", async () => {
   const body = await requestCode();
   const { accessToken, refreshToken } = await server.visitor.call(createSessionEndpoint, { body });
@@ -124,6 +131,6 @@ it("logs no code, token or query string", async () => {
 
   const log = server.logLines.join("");
   expect(log).toContain('"path":"/me"');
-  for (const secret of [`"${body.code}"`, accessToken, refreshToken])
-    expect(log).not.toContain(secret);
+  expect(log).not.toMatch(new RegExp(`\\b${body.code}\\b`));
+  for (const secret of [accessToken, refreshToken]) expect(log).not.toContain(secret);
 });
