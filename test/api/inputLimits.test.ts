@@ -1,4 +1,5 @@
 import { errorBodySchema, type Endpoint } from "@tonada/core/contract/endpoint";
+import { factSchema } from "@tonada/core/contract/fact";
 import { listenOnPort } from "@tonada/server/http/listenOnPort";
 import { describe, expect, it } from "vitest";
 import { z } from "zod";
@@ -51,6 +52,12 @@ function listExtremeInputs(input: RawInput): RawInput[] {
   );
 }
 
+/** Without this, every change after the first accepted one would be refused as a conflict. */
+function rebaseInput(input: RawInput, revision: number): RawInput {
+  if (input.body?.baseRevision !== 0) return input;
+  return { ...input, body: { ...input.body, baseRevision: revision } };
+}
+
 function hasInput(endpoint: Endpoint): boolean {
   return REQUEST_PARTS.some((part) => endpoint[part]);
 }
@@ -66,8 +73,10 @@ describe.each(server.app.endpoints.filter(hasInput))("$method $path", (endpoint)
 
   it("accepts an extreme value in any field, or refuses it with a 4xx in Spanish", async () => {
     const data = await createSampleData(server);
+    let revision = 0;
     for (const input of listExtremeInputs(getSampleInput(endpoint, data))) {
-      const response = await data.owner.request(endpoint, input);
+      const response = await data.owner.request(endpoint, rebaseInput(input, revision));
+      if (response.statusCode === 200 && input.body?.change) revision = response.json().revision;
       const description = JSON.stringify({ ...input, file: undefined }).slice(0, 500);
       expect(response.statusCode, description).toBeLessThan(500);
       const isPage = String(response.headers["content-type"]).includes("text/html");
@@ -76,6 +85,10 @@ describe.each(server.app.endpoints.filter(hasInput))("$method $path", (endpoint)
       expect(message, description).not.toMatch(ENGLISH_PATTERN);
     }
   });
+});
+
+it("states a limit for every string and array of a /sync item", () => {
+  expect(listUnlimitedPaths(z.toJSONSchema(factSchema, { io: "input" }), "item")).toEqual([]);
 });
 
 it("refuses a URL over the HTTP parser's limit in Spanish", async () => {
