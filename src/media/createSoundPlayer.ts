@@ -1,8 +1,10 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer } from "expo-audio";
+import { configureAudioSession } from "./audioSession";
 import type { SoundPlayer } from "./SoundPlayer";
 
 export function createSoundPlayer(uri: string): SoundPlayer {
   const player = createAudioPlayer(uri, { keepAudioSessionActive: true });
+  let hasStarted = false;
   let hasEnded = false;
   let isReleased = false;
   const loaded = new Promise<void>((resolve) => {
@@ -14,8 +16,7 @@ export function createSoundPlayer(uri: string): SoundPlayer {
 
   return {
     async start(startSec, rate) {
-      // After recording, iOS keeps routing sound to the earpiece until recording is disallowed.
-      await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+      await configureAudioSession("playback");
       if (startSec > 0) {
         await loaded;
         if (!isReleased) await player.seekTo(startSec, 0, 0);
@@ -24,8 +25,10 @@ export function createSoundPlayer(uri: string): SoundPlayer {
       player.shouldCorrectPitch = true;
       player.setPlaybackRate(rate, "high");
       player.play();
+      hasStarted = true;
     },
     getTimeSec: () => player.currentTime,
+    isInterrupted: () => hasStarted && player.isLoaded && player.paused && !player.isBuffering,
     hasEnded: () => hasEnded || isReleased,
     release() {
       isReleased = true;

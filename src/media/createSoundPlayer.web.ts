@@ -17,6 +17,7 @@ export function createSoundPlayer(uri: string): SoundPlayer {
       });
     },
     getTimeSec: () => audio.currentTime,
+    isInterrupted: () => audio.paused && audio.error === null,
     hasEnded: () => audio.ended || isStopped,
     release() {
       isStopped = true;

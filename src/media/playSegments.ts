@@ -5,6 +5,8 @@ import type { SoundPlayer } from "./SoundPlayer";
 const POLL_INTERVAL_MS = 25;
 /** expo-audio reports no load error, so a player that stops advancing for this long has failed. */
 const STALL_TIMEOUT_MS = 6000;
+/** A player is also paused for a moment at its end, before it reports that it has ended. */
+const INTERRUPTION_TIMEOUT_MS = 1000;
 
 export interface AudioSegment {
   uri: string;
@@ -43,6 +45,7 @@ async function waitForEnd(
     const timeSec = player.getTimeSec();
     onTime(timeSec);
     stalledMs = timeSec === lastTimeSec ? stalledMs + POLL_INTERVAL_MS : 0;
+    if (stalledMs > INTERRUPTION_TIMEOUT_MS && player.isInterrupted()) return stopPlayback();
     if (stalledMs > STALL_TIMEOUT_MS) throw new Error(`Audio stalled at timeSec ${timeSec}`);
     lastTimeSec = timeSec;
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));

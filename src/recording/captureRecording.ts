@@ -1,5 +1,6 @@
 import { MAX_RECORDING_SEC, MIN_RECORDING_SEC } from "@tonada/core/contract/pronunciation";
-import { setAudioModeAsync, type AudioRecorder, type RecordingOptions } from "expo-audio";
+import type { AudioRecorder, RecordingOptions } from "expo-audio";
+import { configureAudioSession } from "@/src/media/audioSession";
 import { stopPlayback } from "@/src/media/playSegments";
 
 const POLL_INTERVAL_MS = 60;
@@ -61,12 +62,7 @@ export async function captureRecording(
   options: CaptureOptions,
 ): Promise<Capture> {
   stopPlayback();
-  // By default, iOS lets another app's music play on into the recording.
-  await setAudioModeAsync({
-    playsInSilentMode: true,
-    allowsRecording: true,
-    interruptionMode: "doNotMix",
-  });
+  await configureAudioSession("recording");
   try {
     // Without options, iOS would overwrite the previous recording's file.
     await recorder.prepareToRecordAsync(options.recordingOptions);
@@ -74,6 +70,6 @@ export async function captureRecording(
     if (!recorder.uri) throw new Error("recorder.uri is empty after stop()");
     return { uri: recorder.uri, isTooShort: heldMs < MIN_RECORDING_SEC * 1000 };
   } finally {
-    await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+    await configureAudioSession("playback");
   }
 }

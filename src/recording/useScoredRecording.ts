@@ -4,12 +4,10 @@ import { getSpeechVerdict } from "@tonada/core/rules/speechVerdict";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage, getErrorStatus } from "@/src/api/errors";
+import { getErrorMessage, getErrorStatus, isTemporaryError } from "@/src/api/errors";
 import { deleteRecording } from "./recordingFile";
 import { scoreRecording, type PronunciationTarget } from "./scoreRecording";
 import { useRecorder, type Recorder } from "./useRecorder";
-
-const NO_SPEECH_STATUS = 422;
 
 export interface BestAttempt {
   attemptId: string;
@@ -65,7 +63,8 @@ export function useScoredRecording(target: PronunciationTarget): ScoredRecording
     recorder.start();
   };
 
-  const canRetry = uri && error && getErrorStatus(error) !== NO_SPEECH_STATUS;
+  const isRefused = getErrorStatus(error) !== undefined && !isTemporaryError(error);
+  const canRetry = uri && error && !isRefused;
   return {
     recorder: { ...recorder, start },
     isScoring: scoring.isPending,

@@ -22,6 +22,27 @@ test("nǐ hǎo gets two rows of five scores, two pitch curves and advice", async
   await expect(page.getByTestId("coach-text")).toHaveText(attempt.coachText);
 });
 
+test("the learner's take plays whole, and from the start of a syllable", async ({ page }) => {
+  const responsePromise = page.waitForResponse("/pronunciation", { timeout: 60_000 });
+  await recordSpeech(page);
+  const { syllableScores } = await (await responsePromise).json();
+  const startTimes = await page.evaluateHandle(() => {
+    const times: number[] = [];
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      times.push(this.currentTime);
+      return play.call(this);
+    };
+    return times;
+  });
+
+  await page.getByRole("button", { name: "Escuchar tu voz" }).click();
+  await page.getByRole("button", { name: "Escuchar hǎo con tu voz" }).click();
+
+  const syllableStartSec = expect.closeTo(syllableScores[1].startSec, 1);
+  await expect.poll(() => startTimes.jsonValue()).toEqual([0, syllableStartSec]);
+});
+
 test("holding the space bar records", async ({ page }) => {
   await recordSpeech(page, "Space");
   await expect(page.getByTestId("syllable-scores")).toHaveCount(2);

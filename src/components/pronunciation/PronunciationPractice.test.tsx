@@ -2,7 +2,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
 import { openSettings } from "expo-linking";
-import { AccessibilityInfo, AppState } from "react-native";
+import { AccessibilityInfo, AppState, Platform, StyleSheet } from "react-native";
 import { deleteRecording } from "@/src/recording/recordingFile";
 import { scoreRecording } from "@/src/recording/scoreRecording";
 import { renderScreen } from "@/test/screens/renderScreen";
@@ -14,7 +14,7 @@ const mockRecorder = {
   prepareToRecordAsync: jest.fn(),
   record: jest.fn(),
   stop: jest.fn(),
-  getStatus: () => ({ metering: -20 }),
+  getStatus: jest.fn(() => ({ metering: -20 })),
 };
 
 jest.mock("expo-router", () => ({ router: {} }));
@@ -43,6 +43,7 @@ const ATTEMPT = {
   corrections: [],
 };
 const onDone = jest.fn();
+const isIos = Platform.OS === "ios";
 
 function setPermissionStatus(status) {
   getRecordingPermissionsAsync.mockResolvedValue({ status, canAskAgain: status !== "denied" });
@@ -90,6 +91,10 @@ describe("with the microphone denied", () => {
     expect(screen.getByText(/para calificar tu pronunciación/)).toBeVisible();
     fireEvent.press(getButton("Abrir los ajustes"));
     expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it("offers to ask again on Android, where a one-time grant may have expired", () => {
+    expect(screen.queryAllByText("Permitir el micrófono")).toHaveLength(isIos ? 0 : 1);
   });
 
   it("skips with no attempt", () => {
@@ -151,20 +156,13 @@ describe("with the microphone granted", () => {
     expect(screen.getByText(ATTEMPT.coachText)).toBeVisible();
   });
 
-  it("restores the playback audio mode after recording", async () => {
+  it("uses an exclusive recording session on iOS only, and then restores playback", async () => {
     await holdRecordButton();
-    expect(setAudioModeAsync.mock.calls.map(([mode]) => mode.allowsRecording)).toEqual([
-      true,
-      false,
-    ]);
-  });
-
-  it("interrupts other apps' audio while recording", async () => {
-    await fireRecordButton("pressIn");
-    expect(setAudioModeAsync).toHaveBeenLastCalledWith(
-      expect.objectContaining({ interruptionMode: "doNotMix" }),
-    );
-    await fireRecordButton("pressOut");
+    const iosCalls = [
+      [{ allowsRecording: true, interruptionMode: "doNotMix" }],
+      [{ allowsRecording: false }],
+    ];
+    expect(setAudioModeAsync.mock.calls).toMatchObject(isIos ? iosCalls : []);
   });
 
   it("resets the recorder when the microphone is busy", async () => {
@@ -190,6 +188,23 @@ describe("with the microphone granted", () => {
     await advanceTime(1000);
     expect(scoreRecording).toHaveBeenNthCalledWith(2, mockRecorder.uri, TARGET);
     expect(deleteRecording).not.toHaveBeenCalled();
+  });
+
+  it("offers no retry for a recording that the server refused", async () => {
+    const data = { code: "too_long", message: "Es demasiado larga." };
+    scoreRecording.mockRejectedValueOnce({ isAxiosError: true, response: { status: 413, data } });
+    await holdRecordButton();
+    expect(screen.getByText(data.message)).toBeVisible();
+    expect(screen.queryByText("Reintentar")).toBeNull();
+  });
+
+  it("shows a louder moment as a taller bar of the level meter", async () => {
+    mockRecorder.getStatus.mockReturnValueOnce({ metering: -50 });
+    await fireRecordButton("pressIn", 100);
+    const bars = screen.getByLabelText("Nivel del micrófono").findAllByType("View").slice(-2);
+    const [quietHeight, loudHeight] = bars.map((bar) => StyleSheet.flatten(bar.props.style).height);
+    expect(loudHeight).toBeGreaterThan(quietHeight);
+    await fireRecordButton("pressOut");
   });
 
   it("reports the best attempt, not the latest", async () => {
