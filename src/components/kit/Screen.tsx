@@ -1,8 +1,10 @@
-import { useRef, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, type ContentWidth } from "@/constants/layout";
 import { createThemedStyles } from "@/src/theme/useTheme";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
+import { SCROLL_STEP_SIZE, ScrollStepContext } from "./useIsOffscreen";
 import { useScrollToFocusedInput } from "./useScrollToFocusedInput";
 
 interface ScreenBodyProps {
@@ -46,9 +48,12 @@ export function ScreenFooter(columnProps: Omit<ScreenColumnProps, "style">): Rea
 export function ScreenFrame({ children, header, width = "column" }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // After Android's keyboard closes, the padding would keep the height of the system bars.
+      enabled={Platform.OS !== "android" || isKeyboardVisible}
       style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {header && <ScreenColumn width={width}>{header}</ScreenColumn>}
@@ -69,6 +74,7 @@ export function ScreenBody({
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToFocusedInput(scrollRef);
+  const [scrollStep, setScrollStep] = useState(0);
   const { bottom } = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
   const paddingBottom = footer ? GAPS.tile : PAGE_INSETS.bottom + bottom;
@@ -78,6 +84,10 @@ export function ScreenBody({
         ref={scrollRef}
         tabIndex={isFocusable ? 0 : undefined}
         onLayout={() => keepsEndVisible && scrollRef.current?.scrollToEnd()}
+        onScroll={({ nativeEvent }) =>
+          setScrollStep(Math.round(nativeEvent.contentOffset.y / SCROLL_STEP_SIZE))
+        }
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           column,
@@ -86,7 +96,7 @@ export function ScreenBody({
           { paddingBottom },
         ]}
       >
-        {children}
+        <ScrollStepContext value={scrollStep}>{children}</ScrollStepContext>
       </ScrollView>
       {footer && <ScreenFooter width={width}>{footer}</ScreenFooter>}
     </>

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import type { StepOfKind } from "@tonada/core/contract/step";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GAPS } from "@/constants/layout";
 import { ProseText } from "@/src/components/chinese/ProseText";
 import { IsOffscreenContext } from "@/src/components/chinese/ScriptProvider";
@@ -12,13 +12,12 @@ import { AppText } from "@/src/components/kit/AppText";
 import { Button } from "@/src/components/kit/Button";
 import { ScreenColumn, ScreenFooter } from "@/src/components/kit/Screen";
 import { Card } from "@/src/components/kit/Surface";
+import { useIsOffscreen } from "@/src/components/kit/useIsOffscreen";
 import { DisplayChips } from "@/src/components/preferences/DisplayChoices";
 import { useLessonBundle } from "./LessonBundleContext";
 import type { StepProps } from "./StepBody";
 
 const DRAW_DISTANCE = 150;
-/** A phone has room for at most this many lines under a question, before any scrolling. */
-const REFERENCE_LINES_IN_VIEW = 3;
 
 interface ReadingLineProps {
   line: StepOfKind<"reading">["lines"][number];
@@ -52,6 +51,18 @@ function ReadingRow({ line, showsTranslation }: Omit<ReadingLineProps, "canLookU
   );
 }
 
+function ReferenceLine({ line }: Pick<ReadingLineProps, "line">): ReactNode {
+  const viewRef = useRef<View>(null);
+  const isOffscreen = useIsOffscreen(viewRef);
+  return (
+    <View ref={viewRef} collapsable={false}>
+      <IsOffscreenContext value={isOffscreen}>
+        <ReadingLine line={line} showsTranslation={false} canLookUp={false} />
+      </IsOffscreenContext>
+    </View>
+  );
+}
+
 /** The text again, untranslated, under one of its questions. */
 export function ReadingReference({ step }: { step: StepOfKind<"reading"> }): ReactNode {
   const { t } = useTranslation();
@@ -59,9 +70,7 @@ export function ReadingReference({ step }: { step: StepOfKind<"reading"> }): Rea
     <Card gap="tile">
       <AppText variant="label">{t("lesson.reading.text")}</AppText>
       {step.lines.map((line, index) => (
-        <IsOffscreenContext key={index} value={index >= REFERENCE_LINES_IN_VIEW}>
-          <ReadingLine line={line} showsTranslation={false} canLookUp={false} />
-        </IsOffscreenContext>
+        <ReferenceLine key={index} line={line} />
       ))}
     </Card>
   );
