@@ -1,14 +1,10 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, Switch } from "react-native";
-import { LIGHT_COLORS } from "@/constants/colors";
 import { GAPS, MIN_TARGET_SIZE } from "@/constants/layout";
 import { useColors } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
 import { Row } from "./Layout";
 import { Panel } from "./Surface";
-
-// White in both themes. react-native-web reads `activeThumbColor` while the switch is on.
-const THUMB_COLORS = { thumbColor: LIGHT_COLORS.card, activeThumbColor: LIGHT_COLORS.card };
 
 interface SwitchRowProps {
   label: string;
@@ -19,6 +15,9 @@ interface SwitchRowProps {
 
 export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactNode {
   const colors = useColors();
+  const thumbColor = isOn ? colors.onPrimary : colors.label;
+  // react-native-web reads `activeThumbColor` while the switch is on.
+  const thumbProps = { thumbColor, activeThumbColor: thumbColor };
   return (
     <Panel>
       <Row>
@@ -32,12 +31,13 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
           <AppText variant="small">{hint}</AppText>
         </Pressable>
         <Switch
-          aria-label={label}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onChange}
-          trackColor={{ false: LIGHT_COLORS.label, true: colors.success }}
-          ios_backgroundColor={LIGHT_COLORS.label}
-          {...THUMB_COLORS}
+          trackColor={{ false: colors.border, true: colors.primary }}
+          ios_backgroundColor={colors.border}
+          {...thumbProps}
         />
       </Row>
     </Panel>

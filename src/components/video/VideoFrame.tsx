@@ -19,7 +19,7 @@ function LoadingBadge(): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={useStyles().badge}>
-      <ActivityIndicator color={useColors().heading} aria-label={t("common.loading")} />
+      <ActivityIndicator color={useColors().heading} accessibilityLabel={t("common.loading")} />
     </View>
   );
 }
