@@ -56,7 +56,7 @@ beforeEach(() => {
 
 test("schedules dated reminders when the switch is turned on", async () => {
   renderScreen(<Reminders />);
-  fireEvent(screen.getByLabelText("Recordatorio diario"), "valueChange", true);
+  fireEvent.press(screen.getByRole("switch", { name: /Recordatorio diario/ }));
   await waitFor(() => expect(scheduledRequests).toHaveLength(REMINDER_DAY_COUNT));
   expect(scheduledRequests[0].trigger).toMatchObject({
     type: "date",
@@ -86,7 +86,7 @@ test("cancels today's reminder once the learner has studied", async () => {
 test("leaves reminders off when permission is refused", async () => {
   setPermission(false);
   renderScreen(<Reminders />);
-  fireEvent(screen.getByLabelText("Recordatorio diario"), "valueChange", true);
+  fireEvent.press(screen.getByRole("switch", { name: /Recordatorio diario/ }));
   await screen.findByRole("button", { name: "Abrir los ajustes del teléfono" });
   expect(usePreferences.getState().remindersOn).toBe(false);
   expect(scheduledRequests).toEqual([]);

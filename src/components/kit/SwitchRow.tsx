@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, Switch } from "react-native";
-import { GAPS, MIN_TARGET_SIZE } from "@/constants/layout";
-import { useColors } from "@/src/theme/useTheme";
+import { View } from "react-native";
+import { createThemedStyles } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
-import { Row } from "./Layout";
+import { Column, Row } from "./Layout";
+import { SinkingPressable } from "./SinkingPressable";
 import { Panel } from "./Surface";
+
+const THUMB_SIZE = 22;
+const TRACK_PADDING = 3;
 
 interface SwitchRowProps {
   label: string;
@@ -13,37 +16,44 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** The whole row is one switch, for a finger and for a screen reader. */
 export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactNode {
-  const colors = useColors();
-  const thumbColor = isOn ? colors.onPrimary : colors.label;
-  // react-native-web reads `activeThumbColor` while the switch is on.
-  const thumbProps = { thumbColor, activeThumbColor: thumbColor };
+  const styles = useStyles();
   return (
-    <Panel>
-      <Row>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onChange(!isOn)}
-          style={styles.text}
-        >
-          <AppText variant="strong">{label}</AppText>
-          <AppText variant="small">{hint}</AppText>
-        </Pressable>
-        <Switch
-          // The native Switch ignores `aria-label`.
-          accessibilityLabel={label}
-          value={isOn}
-          onValueChange={onChange}
-          trackColor={{ false: colors.border, true: colors.primary }}
-          ios_backgroundColor={colors.border}
-          {...thumbProps}
-        />
-      </Row>
-    </Panel>
+    <SinkingPressable
+      role="switch"
+      aria-checked={isOn}
+      surface="plain"
+      onPress={() => onChange(!isOn)}
+    >
+      <Panel>
+        <Row>
+          <Column gap="tight" grows>
+            <AppText variant="strong">{label}</AppText>
+            <AppText variant="small">{hint}</AppText>
+          </Column>
+          <View style={[styles.track, isOn && styles.activeTrack]}>
+            <View style={[styles.thumb, isOn && styles.activeThumb]} />
+          </View>
+        </Row>
+      </Panel>
+    </SinkingPressable>
   );
 }
 
-const styles = StyleSheet.create({
-  text: { flex: 1, gap: GAPS.tight, minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
-});
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    width: 2 * (THUMB_SIZE + TRACK_PADDING),
+    padding: TRACK_PADDING,
+    borderRadius: THUMB_SIZE,
+    backgroundColor: colors.border,
+  },
+  activeTrack: { alignItems: "flex-end", backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    backgroundColor: colors.label,
+  },
+  activeThumb: { backgroundColor: colors.onPrimary },
+}));
