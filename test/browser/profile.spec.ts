@@ -24,6 +24,14 @@ test("a password set in Settings signs in", async ({ page, signIn }) => {
   await expect(await page.request.post("/auth/session", { data: { email, password } })).toBeOK();
 });
 
+test("the space bar toggles a switch", async ({ page, signIn }) => {
+  await signIn();
+  await page.goto("/settings");
+  const translationSwitch = page.getByRole("switch", { name: "Traducción" });
+  await translationSwitch.press("Space");
+  await expect(translationSwitch).not.toBeChecked();
+});
+
 test("Settings says that reminders are for the phone app", async ({ page, signIn }) => {
   await signIn();
   await page.goto("/settings");

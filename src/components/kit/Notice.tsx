@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, SHADOWS } from "@/constants/layout";
 import { useIsWideLayout } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
@@ -20,9 +20,9 @@ export function showNotice(message: string, kind: NoticeKind = "success"): void 
 }
 
 function Notice({ message, kind }: { message: string | undefined; kind: NoticeKind }): ReactNode {
-  const isWide = useIsWideLayout();
+  const isDesktop = useIsWideLayout() && Platform.OS === "web";
   return (
-    <Tile role="alert" style={[styles.notice, isWide && styles.wideNotice]}>
+    <Tile role="alert" style={[styles.notice, isDesktop && styles.desktopNotice]}>
       <Row>
         <Icon name={kind === "success" ? "checkmark-circle" : "alert-circle"} color={kind} />
         <AppText variant="strong">{message}</AppText>
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.primaryButton,
   },
   // It slides in across the top bar, where it would intercept a click on a link.
-  wideNotice: { pointerEvents: "none" },
+  desktopNotice: { pointerEvents: "none" },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { KeyboardEvent, ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/theme/useTheme";
 import { AppText } from "./AppText";
@@ -19,12 +19,21 @@ interface SwitchRowProps {
 /** The whole row is one switch, for a finger and for a screen reader. */
 export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  // react-native-web presses only a button with the space bar.
+  const keyboardProps = {
+    onKeyDown: (event: KeyboardEvent): void => {
+      if (event.key !== " ") return;
+      event.preventDefault();
+      onChange(!isOn);
+    },
+  };
   return (
     <SinkingPressable
       role="switch"
       aria-checked={isOn}
       surface="plain"
       onPress={() => onChange(!isOn)}
+      {...keyboardProps}
     >
       <Panel>
         <Row>
