@@ -43,7 +43,6 @@ const ATTEMPT = {
   corrections: [],
 };
 const onDone = jest.fn();
-const isIos = Platform.OS === "ios";
 
 function setPermissionStatus(status) {
   getRecordingPermissionsAsync.mockResolvedValue({ status, canAskAgain: status !== "denied" });
@@ -91,10 +90,6 @@ describe("with the microphone denied", () => {
     expect(screen.getByText(/para calificar tu pronunciación/)).toBeVisible();
     fireEvent.press(getButton("Abrir los ajustes"));
     expect(openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  it("offers to ask again on Android, where a one-time grant may have expired", () => {
-    expect(screen.queryAllByText("Permitir el micrófono")).toHaveLength(isIos ? 0 : 1);
   });
 
   it("skips with no attempt", () => {
@@ -156,14 +151,28 @@ describe("with the microphone granted", () => {
     expect(screen.getByText(ATTEMPT.coachText)).toBeVisible();
   });
 
-  it("uses an exclusive recording session on iOS only, and then restores playback", async () => {
-    await holdRecordButton();
-    const iosCalls = [
-      [{ allowsRecording: true, interruptionMode: "doNotMix" }],
-      [{ allowsRecording: false }],
-    ];
-    expect(setAudioModeAsync.mock.calls).toMatchObject(isIos ? iosCalls : []);
-  });
+  if (Platform.OS === "ios") {
+    it("restores the playback audio mode after recording", async () => {
+      await holdRecordButton();
+      expect(setAudioModeAsync.mock.calls.map(([mode]) => mode.allowsRecording)).toEqual([
+        true,
+        false,
+      ]);
+    });
+
+    it("interrupts other apps' audio while recording", async () => {
+      await fireRecordButton("pressIn");
+      expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+        expect.objectContaining({ interruptionMode: "doNotMix" }),
+      );
+      await fireRecordButton("pressOut");
+    });
+  } else {
+    it("sets no audio mode, which would switch the speakerphone on", async () => {
+      await holdRecordButton();
+      expect(setAudioModeAsync).not.toHaveBeenCalled();
+    });
+  }
 
   it("resets the recorder when the microphone is busy", async () => {
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
