@@ -3,7 +3,7 @@ import type { Syllable } from "@tonada/core/chinese/syllable";
 import { SYLLABLE_TABLE, type SyllableParts } from "@tonada/core/chinese/syllableTable";
 import type { SyllablePart } from "@tonada/core/contract/pronunciation";
 import type { PartJudgment } from "../scoring/judgeSyllables";
-import { getFinalAdvice, UNWRITTEN_UMLAUT_NOTE } from "./finalAdvice";
+import { getFinalAdvice, isUmlautMissing, UNWRITTEN_UMLAUT_NOTE } from "./finalAdvice";
 import { getInitialAdvice } from "./initialAdvice";
 import { getToneAdvice, SANDHI_ADVICE, TONE_NAMES } from "./toneAdvice";
 
@@ -43,7 +43,8 @@ export function describeError(syllable: Syllable, part: SyllablePart, error: Sub
   if (part === "tone") return describeToneError(syllable, error);
   const getAdvice = part === "initial" ? getInitialAdvice : getFinalAdvice;
   const heardSound = describeHeardSound(syllable, part, error.heard);
-  const hasUnwrittenUmlaut = error.expected.startsWith("v") && !syllable.base.includes("v");
+  const hasUnwrittenUmlaut =
+    isUmlautMissing(error.expected, error.heard) && !syllable.base.includes("v");
   return [
     `En ${quoteSyllable(syllable)} oímos ${heardSound}.`,
     ...(hasUnwrittenUmlaut ? [UNWRITTEN_UMLAUT_NOTE] : []),

@@ -46,8 +46,12 @@ const FINAL_SOUNDS: Record<string, string> = {
   vn: "como una i con los labios redondos seguida de n",
 };
 
+export function isUmlautMissing(expected: string, heard: string): boolean {
+  return expected.startsWith("v") && !heard.startsWith("v");
+}
+
 export function getFinalAdvice(expected: string, heard: string): string {
-  if (expected.startsWith("v") && !heard.startsWith("v")) return UMLAUT_ADVICE;
+  if (isUmlautMissing(expected, heard)) return UMLAUT_ADVICE;
   if (expected.endsWith("n") && heard.endsWith("ng")) return FRONT_NASAL_ADVICE;
   if (expected.endsWith("ng") && heard.endsWith("n")) return BACK_NASAL_ADVICE;
   return `El final suena ${FINAL_SOUNDS[expected]}.`;
