@@ -56,7 +56,7 @@ test("the browser's back button then returns to the word list", async ({ page })
   await expect(editor.getButton("Nueva palabra")).toBeVisible();
 });
 
-test("the top bar leaves unsaved changes once the editor confirms", async ({ page }) => {
+test("the top bar discards unsaved changes once the editor confirms", async ({ page }) => {
   await editor.getField("Significados").fill("sin guardar");
   await Promise.all([page.waitForEvent("dialog"), editor.getButton("Estudio").click()]);
 
@@ -68,4 +68,5 @@ test("the exit button leads from a word to the app", async ({ page }) => {
   await waitForPendingTraversal(page);
 
   await expect(page.getByRole("tab", { name: "Inicio" })).toBeVisible();
+  await expect(page).toHaveURL("/");
 });

@@ -9,7 +9,7 @@ import {
   type LearnerOptions,
 } from "./support/learners";
 import { MailboxClient } from "./support/mailbox";
-import { getSharedServerInfo, startTestServer } from "./support/testServer";
+import { getSharedServerInfo, startBrowserServer } from "./support/browserServer";
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 
@@ -37,7 +37,7 @@ export const test = baseTest.extend<TestFixtures>({
   serverInfo: [
     async ({}, provide, { retry }) => {
       if (retry === 0) return provide(getSharedServerInfo());
-      const server = await startTestServer();
+      const server = await startBrowserServer();
       await provide(server.info);
       await server.stop();
     },

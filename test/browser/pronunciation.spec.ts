@@ -22,7 +22,7 @@ test("nǐ hǎo gets two rows of five scores, two pitch curves and advice", async
   await expect(page.getByTestId("coach-text")).toHaveText(attempt.coachText);
 });
 
-test("the learner's take plays whole, and from the start of a syllable", async ({ page }) => {
+test("each playback button starts the learner's take at its own time", async ({ page }) => {
   const responsePromise = page.waitForResponse("/pronunciation", { timeout: 60_000 });
   await recordSpeech(page);
   const { syllableScores } = await (await responsePromise).json();

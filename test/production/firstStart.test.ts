@@ -56,18 +56,14 @@ it("grants nothing for the local store's proof", async () => {
   expect((await learner.call(getAccountEndpoint)).entitlement.premium).toBe(false);
 });
 
-it("exits when the media directory cannot be created", () => {
-  const env = { ...deployment.environment, MEDIA_DIRECTORY: path.join(voicePath, "media") };
-  const result = spawnSync(process.execPath, [SERVER_ENTRY_PATH], { env, encoding: "utf8" });
-  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining("MEDIA_DIRECTORY") });
-});
-
-it("exits with the name of a missing setting", () => {
-  const env = { ...deployment.environment, TOKEN_SECRET: undefined };
-  expect(spawnSync(process.execPath, [SERVER_ENTRY_PATH], { env, encoding: "utf8" })).toMatchObject(
-    {
-      status: 1,
-      stderr: expect.stringContaining("TOKEN_SECRET: Required"),
-    },
-  );
+it.each([
+  ["TOKEN_SECRET: Required", { TOKEN_SECRET: undefined }],
+  ["is not writable", { MEDIA_DIRECTORY: path.join(voicePath, "media") }],
+])("exits with “%s” when a setting is unusable", (message, settings) => {
+  const result = spawnSync(process.execPath, [SERVER_ENTRY_PATH], {
+    env: { ...deployment.environment, ...settings },
+    encoding: "utf8",
+    timeout: 60_000,
+  });
+  expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining(message) });
 });

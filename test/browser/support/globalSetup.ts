@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { waitForExit } from "../../../dev/childProcesses";
 import { spawnExpo } from "../../../dev/spawnExpo";
-import { startTestServer, WEB_DIRECTORY } from "./testServer";
+import { startBrowserServer, WEB_DIRECTORY } from "./browserServer";
 
 async function exportWebApp(): Promise<void> {
   if (process.env.REUSE_WEB_EXPORT && existsSync(path.join(WEB_DIRECTORY, "index.html"))) return;
@@ -14,7 +14,7 @@ async function exportWebApp(): Promise<void> {
 /** Exports and serves the web app. Returns the teardown. */
 export default async function startTestStack(): Promise<() => Promise<void>> {
   await exportWebApp();
-  const { info, stop } = await startTestServer();
+  const { info, stop } = await startBrowserServer();
 
   // Playwright's workers inherit this process's environment.
   process.env.DEV_SERVER_INFO = JSON.stringify(info);

@@ -5,7 +5,7 @@ import { startWebServer, type WebServer } from "./startWebServer";
 
 export const WEB_DIRECTORY = path.join(PROJECT_DIRECTORY, "dev/dist");
 
-export async function startTestServer(): Promise<WebServer> {
+export async function startBrowserServer(): Promise<WebServer> {
   const server = await startWebServer(WEB_DIRECTORY);
   const voicesDirectory = process.env.VOICES_DIRECTORY;
   if (voicesDirectory) await waitForExit(forkVoiceImport(server.info, voicesDirectory));
