@@ -10,6 +10,11 @@ from recipe.audio import SAMPLE_RATE
 from recipe.random_tensors import draw_curves, draw_mask, draw_uniform
 
 IMPULSE_RESPONSE_LENGTH = 5_120
+# A lone syllable has no context to make up for a masked consonant, so short examples get loud noise
+# more often.
+SHORT_EXAMPLE_SEC = 1.5
+LOUD_NOISE_PROBABILITY = 0.3
+SHORT_EXAMPLE_LOUD_NOISE_PROBABILITY = 0.55
 
 
 def to_amplitude(decibels: Tensor) -> Tensor:
@@ -49,8 +54,8 @@ def draw_room_noise(waveforms: Tensor) -> Tensor:
     """Return unit-power coloured noise, sometimes with a varying level or with mains hum."""
     length = waveforms.shape[1]
     frequencies_hz = torch.fft.rfftfreq(length, 1 / SAMPLE_RATE)
-    # A third of the slopes are 0, because white noise hides consonants most.
-    slopes = draw_uniform(waveforms, -1.1, 0.55).clamp(max=0)
+    # Half of the slopes are 0, because white noise hides consonants most.
+    slopes = draw_uniform(waveforms, -1.1, 1.1).clamp(max=0)
     gains = torch.exp((frequencies_hz + 40).log() * slopes)
     ripple_db = draw_uniform(gains, -3, 6).clamp(min=0)
     gains *= to_amplitude(draw_curves(waveforms, 24, gains.shape[1]) * ripple_db)
@@ -59,6 +64,13 @@ def draw_room_noise(waveforms: Tensor) -> Tensor:
     times = torch.arange(length) / SAMPLE_RATE
     hum = torch.sin(2 * math.pi * times * draw_uniform(waveforms, 48, 125)) ** 3
     return normalize_power(noise + 3 * hum * draw_mask(waveforms, 0.08))
+
+
+def draw_noise_db(waveforms: Tensor) -> Tensor:
+    is_short = waveforms.shape[1] < SHORT_EXAMPLE_SEC * SAMPLE_RATE
+    loud_probability = SHORT_EXAMPLE_LOUD_NOISE_PROBABILITY if is_short else LOUD_NOISE_PROBABILITY
+    loud_db, quiet_db = draw_uniform(waveforms, -22, -10), draw_uniform(waveforms, -65, -22)
+    return torch.where(draw_mask(waveforms, loud_probability), loud_db, quiet_db)
 
 
 def draw_clicks(waveforms: Tensor) -> Tensor:
@@ -80,19 +92,16 @@ def draw_beeps(waveforms: Tensor) -> Tensor:
 
 def simulate_channel(waveforms: Tensor, extents: Tensor) -> Tensor:
     starts, ends = extents[:, :1], extents[:, 1:]
-    # The speech has unit power inside its extent, so the noise levels below are negated SNRs.
+    # The speech has unit power inside its extent, so a noise level is a negated SNR.
     speech = normalize_power(apply_filters(waveforms))
     speech *= ((ends - starts) / waveforms.shape[1]).sqrt()
     speech = torch.where(draw_mask(speech, 0.1), 3 * torch.tanh(speech / 3), speech)
     noise = draw_room_noise(speech)
-    noise_db = torch.where(
-        draw_mask(speech, 0.4), draw_uniform(speech, -21, -10), draw_uniform(speech, -65, -21)
-    )
     babble = (speech.roll(1, 0) + speech.roll(2, 0) + speech.roll(3, 0)).flip(1)
     babble *= to_amplitude(draw_uniform(speech, -36, -20)) * draw_mask(speech, 0.1)
     clicks = noise.roll(1, 0) * draw_clicks(speech) * draw_mask(speech, 0.15)
     has_speech = waveforms.any(dim=1, keepdim=True)
-    mixture = speech + noise * to_amplitude(noise_db) + clicks + babble * has_speech
+    mixture = speech + noise * to_amplitude(draw_noise_db(speech)) + clicks + babble * has_speech
     has_beep = (~has_speech & draw_mask(speech, 0.5))[:, 0]
     mixture[has_beep] += draw_beeps(speech[has_beep])
     # The exported graph pads recordings with zeros, so some examples end in digital silence.

@@ -7,11 +7,12 @@ ENCODER_WIDTH = 192
 STAGE_COUNT = 3
 HEAD_COUNT = 4
 KERNEL_SIZE = 7
+DROPOUT_PROBABILITY = 0.1
 
 
 class Residual(nn.Sequential):
     def __init__(self, *layers: nn.Module) -> None:
-        super().__init__(nn.LayerNorm(ENCODER_WIDTH), *layers)
+        super().__init__(nn.LayerNorm(ENCODER_WIDTH), *layers, nn.Dropout(DROPOUT_PROBABILITY))
 
     def forward(self, frames: Tensor) -> Tensor:
         return frames + super().forward(frames)

@@ -1,12 +1,18 @@
 """Draws training examples: lone syllables, words and sentences, at native and learner tempos."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from dataclasses import replace
 
 import numpy as np
 from numpy.random import Generator
 
 from recipe.audio import HOP_LENGTH, INT16_SCALE
+from recipe.sampling import (
+    CITATION_EXPONENTS,
+    CLEAR_TOKEN_EXPONENTS,
+    SENTENCE_EXPONENTS,
+    SyllableSampler,
+)
 from recipe.segments import (
     Segment,
     Span,
@@ -22,30 +28,6 @@ from recipe.segments import (
 from recipe.utterances import Utterance, is_citation_form
 
 SPEECH_MARGIN_FRAMES = 20
-
-
-class SyllableSampler:
-    """Draws syllables, favouring rare speakers, rare syllables and long tokens."""
-
-    def __init__(self, utterances: list[Utterance], prefers_clear_tokens: bool = False) -> None:
-        self.entries = [
-            (utterance, index) for utterance in utterances for index in range(len(utterance.labels))
-        ]
-        speaker_counts = Counter(utterance.clip.speaker for utterance, _ in self.entries)
-        speaker_sizes = np.array([speaker_counts[entry[0].clip.speaker] for entry in self.entries])
-        boundaries = np.concatenate([utterance.boundaries for utterance in utterances])
-        durations = (boundaries[:, 2] - boundaries[:, 0]).clip(max=35)
-        weights = durations**2 / np.sqrt(speaker_sizes)
-        if prefers_clear_tokens:
-            weights *= np.concatenate([utterance.clarity for utterance in utterances]) + 1e-3
-        spellings = np.concatenate([utterance.labels[:, :2] for utterance in utterances])
-        _, indices = np.unique(spellings, axis=0, return_inverse=True)
-        spelling_weights = np.bincount(indices, weights)[indices]
-        self.cumulative_weights = np.cumsum(weights / spelling_weights**0.7)
-
-    def draw_syllable(self, random: Generator) -> tuple[Utterance, int]:
-        weight = random.uniform(0, self.cumulative_weights[-1])
-        return self.entries[int(np.searchsorted(self.cumulative_weights, weight))]
 
 
 def draw_voice(random: Generator, utterance: Utterance) -> Voice:
@@ -69,17 +51,18 @@ def draw_span(random: Generator, utterance: Utterance, index: int, syllable_coun
 
 class ExampleGenerator:
     def __init__(self, utterances: list[Utterance]) -> None:
-        self.citation_sampler = SyllableSampler(list(filter(is_citation_form, utterances)))
+        citations = [utterance for utterance in utterances if is_citation_form(utterance)]
         sentences = [utterance for utterance in utterances if not is_citation_form(utterance)]
-        self.sentence_sampler = SyllableSampler(sentences)
-        self.clear_token_sampler = SyllableSampler(sentences, prefers_clear_tokens=True)
+        self.citation_sampler = SyllableSampler(citations, CITATION_EXPONENTS)
+        self.sentence_sampler = SyllableSampler(sentences, SENTENCE_EXPONENTS)
+        self.clear_token_sampler = SyllableSampler(sentences, CLEAR_TOKEN_EXPONENTS)
         self.utterances_by_speaker = defaultdict(list)
         for utterance in utterances:
             self.utterances_by_speaker[utterance.clip.speaker].append(utterance)
 
     def draw_example(self, random: Generator) -> Segment:
         kinds = [self.draw_lone_syllable, self.draw_word, self.draw_sentence, self.draw_background]
-        return kinds[int(random.choice(len(kinds), p=[0.56, 0.19, 0.21, 0.04]))](random)
+        return kinds[int(random.choice(len(kinds), p=[0.60, 0.16, 0.20, 0.04]))](random)
 
     def draw_source(self, random: Generator, citation_share: float) -> tuple[Utterance, int]:
         if random.random() < citation_share:

@@ -64,10 +64,11 @@ def draw_psola_voice(random: Generator, utterance: Utterance, duration_ratio: fl
     return Voice(pitch_ratio, formant_ratio, duration_ratio)
 
 
-def compute_vowel_expansion(span: Span, voice: Voice) -> float:
+def draw_vowel_expansion(random: Generator, span: Span, voice: Voice) -> float:
     """Stretched running speech keeps its reduced vowels, which real slow speech does not have."""
     if is_citation_form(span.utterance):
-        return 0
+        # Few voices speak citation forms, so their jaw opening is varied too.
+        return random.random()
     return float(np.clip(np.log2(voice.duration_ratio), 0, 1))
 
 
@@ -149,7 +150,7 @@ def render_span(random: Generator, span: Span, voice: Voice) -> Segment:
     pitch_hz *= voice.pitch_ratio
     labels = create_frame_labels(len(pitch_hz), boundaries, utterance.labels[span.first : span.end])
     samples = synthesize_audio(random, span, voice, source_frames, pitch_hz)
-    return Segment(samples, labels, pitch_hz, compute_vowel_expansion(span, voice))
+    return Segment(samples, labels, pitch_hz, draw_vowel_expansion(random, span, voice))
 
 
 def render_with_random_tone(random: Generator, span: Span, voice: Voice) -> Segment:
@@ -173,7 +174,7 @@ def render_with_random_tone(random: Generator, span: Span, voice: Voice) -> Segm
     initial, final, _ = utterance.labels[span.first]
     labels = create_frame_labels(len(pitch_hz), boundaries, np.array([[initial, final, tone - 1]]))
     pitch_hz = np.where(creak_ratios == 1, pitch_hz, 0)
-    return Segment(samples, labels, pitch_hz, compute_vowel_expansion(span, voice))
+    return Segment(samples, labels, pitch_hz, draw_vowel_expansion(random, span, voice))
 
 
 def create_silence(frame_count: int) -> Segment:

@@ -4,13 +4,24 @@ import argparse
 from pathlib import Path
 
 import torch
+from torch import Tensor
 
 from recipe.corpus import load_clips
 from recipe.examples import ExampleGenerator
 from recipe.losses import measure_accuracy
+from recipe.model import AcousticModel
 from recipe.priors import reduce_class_priors
-from recipe.trainer import Trainer
+from recipe.trainer import RunOptions, Trainer
 from recipe.utterances import load_utterances, select_calibration_speakers
+
+# Further training improves sentences but overfits the few voices that speak lone syllables, so a
+# run that starts from earlier weights keeps this share of them.
+INITIAL_WEIGHTS_SHARE = 1 / 3
+
+
+def interpolate_weights(model: AcousticModel, initial_weights: dict[str, Tensor]) -> None:
+    for name, tensor in model.state_dict().items():
+        tensor.lerp_(initial_weights[name].float(), INITIAL_WEIGHTS_SHARE)
 
 
 def write_calibration_list(list_path: Path, speakers: set[str], output_path: Path) -> None:
@@ -29,6 +40,8 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("list_path", type=Path)
     parser.add_argument("--duration-sec", type=float, required=True)
+    parser.add_argument("--initial-weights", type=Path, help="an earlier run's weights.pt")
+    parser.add_argument("--peak-learning-rate", type=float, default=6e-3)
     parser.add_argument("--output-directory", type=Path, default=Path("output"))
     parser.add_argument("--worker-count", type=int, default=4)
     return parser.parse_args()
@@ -47,13 +60,18 @@ def main() -> None:
 
     torch.set_flush_denormal(True)
     torch.set_num_threads(1)
-    generator = ExampleGenerator(training_set)
-    trainer = Trainer(
-        generator, directory / "checkpoint.pt", arguments.worker_count, arguments.duration_sec
+    model = AcousticModel()
+    if arguments.initial_weights:
+        model.load_state_dict(torch.load(arguments.initial_weights))
+    options = RunOptions(
+        arguments.worker_count, arguments.duration_sec, arguments.peak_learning_rate
     )
-    trainer.train_model()
-    model = trainer.model.eval()
+    generator = ExampleGenerator(training_set)
+    Trainer(model, generator, directory / "checkpoint.pt", options).train_model()
+    model.eval()
     reduce_class_priors(model, training_set)
+    if arguments.initial_weights:
+        interpolate_weights(model, torch.load(arguments.initial_weights))
     weights = {name: tensor.half() for name, tensor in model.state_dict().items()}
     torch.save(weights, directory / "weights.pt")
     print("held-out accuracy:", measure_accuracy(model, held_out_set))

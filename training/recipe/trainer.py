@@ -5,11 +5,11 @@ the parameters with the mean of all processes' gradients.
 """
 
 import time
+from dataclasses import dataclass
 from pathlib import Path
 
 import torch
 from torch import Tensor, nn
-from torch.optim.swa_utils import AveragedModel
 
 from recipe.band_warps import draw_band_warps
 from recipe.batches import Batch, stream_batches
@@ -19,14 +19,19 @@ from recipe.losses import compute_losses
 from recipe.model import AcousticModel
 from recipe.muon import Muon
 
-PEAK_LEARNING_RATE = 6e-3
 WARMUP_FRACTION = 0.01
 DECAY_FRACTION = 0.95
 WEIGHT_DECAY = 0.1
 CHECKPOINT_INTERVAL_STEPS = 50
-# Late training improves sentences but overfits the few voices that speak lone syllables. The result
-# is therefore the midpoint of the last weights and the mean of the checkpoints in this range.
-AVERAGED_PROGRESS_RANGE = (0.61, 0.65)
+
+
+@dataclass(frozen=True)
+class RunOptions:
+    """The shards and the learning rate schedule depend on these, so resuming needs the same."""
+
+    worker_count: int
+    duration_sec: float
+    peak_learning_rate: float
 
 
 def create_optimizers(shard: dict[str, nn.Parameter]) -> list[torch.optim.Optimizer]:
@@ -42,8 +47,8 @@ def create_optimizers(shard: dict[str, nn.Parameter]) -> list[torch.optim.Optimi
     ]
 
 
-def compute_learning_rate(progress: float) -> float:
-    return PEAK_LEARNING_RATE * min(progress / WARMUP_FRACTION, 1, (1 - progress) / DECAY_FRACTION)
+def compute_learning_rate(peak_learning_rate: float, progress: float) -> float:
+    return peak_learning_rate * min(progress / WARMUP_FRACTION, 1, (1 - progress) / DECAY_FRACTION)
 
 
 def format_mean_losses(loss_history: list[dict[str, Tensor]]) -> str:
@@ -57,18 +62,16 @@ def format_mean_losses(loss_history: list[dict[str, Tensor]]) -> str:
 class Trainer:
     def __init__(
         self,
+        model: AcousticModel,
         generator: ExampleGenerator,
         checkpoint_path: Path,
-        worker_count: int,
-        duration_sec: float,
+        options: RunOptions,
     ) -> None:
+        worker_count = options.worker_count
         self.generator = generator
         self.checkpoint_path = checkpoint_path
-        self.duration_sec = duration_sec
-        # The shards and the learning rate schedule depend on these.
-        self.run_options = f"--worker-count {worker_count} --duration-sec {duration_sec:g}"
-        self.model = AcousticModel().share_memory()
-        self.averaged_model = AveragedModel(self.model).share_memory()
+        self.options = options
+        self.model = model.share_memory()
         self.barrier = torch.multiprocessing.Barrier(worker_count)
         self.elapsed_sec = torch.zeros(()).share_memory_()
         # Sorted by size, so that the shards take equally long to update.
@@ -92,10 +95,9 @@ class Trainer:
 
     def load_checkpoint(self) -> None:
         checkpoint = torch.load(self.checkpoint_path)
-        if checkpoint["run_options"] != self.run_options:
+        if checkpoint["run_options"] != repr(self.options):
             raise ValueError(f"Resuming {self.checkpoint_path} needs {checkpoint['run_options']}")
         self.model.load_state_dict(checkpoint["model"])
-        self.averaged_model.load_state_dict(checkpoint["averaged_model"])
         for tensor, stored in zip(self.optimizer_tensors, checkpoint["optimizers"], strict=True):
             tensor.copy_(stored)
         self.elapsed_sec.copy_(checkpoint["elapsed_sec"])
@@ -103,10 +105,9 @@ class Trainer:
     def save_checkpoint(self) -> None:
         checkpoint = {
             "model": self.model.state_dict(),
-            "averaged_model": self.averaged_model.state_dict(),
             "optimizers": self.optimizer_tensors,
             "elapsed_sec": self.elapsed_sec,
-            "run_options": self.run_options,
+            "run_options": repr(self.options),
         }
         temporary_path = self.checkpoint_path.with_suffix(".tmp")
         torch.save(checkpoint, temporary_path)
@@ -131,21 +132,9 @@ class Trainer:
                 group["lr"] = learning_rate
             optimizer.step()
 
-    def record_progress(self, progress: float, loss_history: list[dict[str, Tensor]]) -> None:
-        if AVERAGED_PROGRESS_RANGE[0] <= progress < AVERAGED_PROGRESS_RANGE[1]:
-            self.averaged_model.update_parameters(self.model)
+    def record_progress(self, loss_history: list[dict[str, Tensor]]) -> None:
         self.save_checkpoint()
         print(f"{self.elapsed_sec:.0f} s:", format_mean_losses(loss_history), flush=True)
-
-    @torch.no_grad()
-    def merge_averaged_weights(self) -> None:
-        # A run of a few minutes can have no checkpoint in AVERAGED_PROGRESS_RANGE.
-        if self.averaged_model.n_averaged == 0:
-            return
-        for last, mean in zip(
-            self.model.parameters(), self.averaged_model.parameters(), strict=True
-        ):
-            last.lerp_(mean, 0.5)
 
     def run_worker(self, worker_index: int) -> None:
         # A forked process would otherwise repeat the other processes' noise.
@@ -153,17 +142,18 @@ class Trainer:
         batches = stream_batches(self.generator)
         start_time = time.monotonic() - float(self.elapsed_sec)
         loss_history = []
-        while (progress := float(self.elapsed_sec) / self.duration_sec) < 1:
+        while (progress := float(self.elapsed_sec) / self.options.duration_sec) < 1:
             loss_history.append(self.compute_gradients(worker_index, next(batches)))
             self.barrier.wait()
-            self.update_shard(worker_index, compute_learning_rate(progress))
+            learning_rate = compute_learning_rate(self.options.peak_learning_rate, progress)
+            self.update_shard(worker_index, learning_rate)
             # Written only between the barriers, so that all processes stop after the same step.
             self.elapsed_sec.fill_(time.monotonic() - start_time)
             self.barrier.wait()
             if len(loss_history) == CHECKPOINT_INTERVAL_STEPS:
                 # No update starts until process 0 has saved and reached the next barrier.
                 if worker_index == 0:
-                    self.record_progress(progress, loss_history)
+                    self.record_progress(loss_history)
                 loss_history.clear()
 
     def train_model(self) -> None:
@@ -173,4 +163,3 @@ class Trainer:
             self.run_worker, nprocs=len(self.shards), start_method="fork"
         )
         self.save_checkpoint()
-        self.merge_averaged_weights()
