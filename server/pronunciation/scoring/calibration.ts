@@ -7,8 +7,8 @@ export const UNUSUAL_CONFUSION_WEIGHT = 0.03;
 
 /** The log odds at which a part scores `PART_PASS_SCORE`. Lower is more lenient. */
 export const PASS_LOG_ODDS: Record<SyllablePart, number> = {
-  tone: -1.4,
-  initial: -0.7,
+  tone: -1.5,
+  initial: -1,
   final: -0.1,
 };
 
