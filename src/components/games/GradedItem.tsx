@@ -85,7 +85,11 @@ export function GradedItem({
   );
 
   return (
-    <ScreenBody footer={footer} keepsEndVisible={isAnswered && !children}>
+    <ScreenBody
+      tracksScroll={Boolean(children)}
+      footer={footer}
+      keepsEndVisible={isAnswered && !children}
+    >
       {isRetry && <AppText variant="label">{t("games.retry")}</AppText>}
       <QuestionView
         question={item}

@@ -1,5 +1,12 @@
 import { useRef, useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewProps } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+  type ViewProps,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTHS, GAPS, PAGE_INSETS, type ContentWidth } from "@/constants/layout";
 import { createThemedStyles } from "@/src/theme/useTheme";
@@ -17,6 +24,8 @@ interface ScreenBodyProps {
   keepsEndVisible?: boolean;
   /** For a body without controls, which a keyboard could not scroll otherwise. */
   isFocusable?: boolean;
+  /** For children that call `useIsOffscreen`. */
+  tracksScroll?: boolean;
 }
 
 interface ScreenFrameProps {
@@ -70,11 +79,14 @@ export function ScreenBody({
   isCentered,
   keepsEndVisible,
   isFocusable,
+  tracksScroll,
 }: ScreenBodyProps): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToFocusedInput(scrollRef);
   const [scrollStep, setScrollStep] = useState(0);
+  const updateScrollStep: ScrollViewProps["onScroll"] = ({ nativeEvent }) =>
+    setScrollStep(Math.round(nativeEvent.contentOffset.y / SCROLL_STEP_SIZE));
   const { bottom } = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: CONTENT_WIDTHS[width] }];
   const paddingBottom = footer ? GAPS.tile : PAGE_INSETS.bottom + bottom;
@@ -84,9 +96,7 @@ export function ScreenBody({
         ref={scrollRef}
         tabIndex={isFocusable ? 0 : undefined}
         onLayout={() => keepsEndVisible && scrollRef.current?.scrollToEnd()}
-        onScroll={({ nativeEvent }) =>
-          setScrollStep(Math.round(nativeEvent.contentOffset.y / SCROLL_STEP_SIZE))
-        }
+        onScroll={tracksScroll ? updateScrollStep : undefined}
         scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

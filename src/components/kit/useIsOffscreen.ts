@@ -7,7 +7,7 @@ export const SCROLL_STEP_SIZE = 100;
 /** The scroll offset of the enclosing `ScreenBody`, in units of `SCROLL_STEP_SIZE`. */
 export const ScrollStepContext = createContext(0);
 
-/** Whether a view inside a `ScreenBody` is wholly above or below the window. */
+/** Whether a view inside a `ScreenBody` with `tracksScroll` is wholly above or below the window. */
 export function useIsOffscreen(viewRef: RefObject<View | null>): boolean {
   const scrollStep = use(ScrollStepContext);
   const { height: windowHeight } = useWindowDimensions();
